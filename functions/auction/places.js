@@ -1,0 +1,46 @@
+import { CA, MX, US } from "country-region-data";
+import { deburr } from "es-toolkit/string";
+
+const plain = (text) =>
+  deburr(text)
+    .toLowerCase()
+    .replace(/[^a-z]/g, "");
+
+// Mexican states go by their everyday names, since their codes mean little to buyers.
+const everydayName = (name) =>
+  name.replace(/ de (Zaragoza|Ocampo|Arteaga)$/, "");
+
+const describe = ([name, code, regions], otherNames) => ({
+  code,
+  name,
+  spellings: [name, code, ...otherNames].map(plain),
+  regions: regions.map(([fullName, shortCode]) => {
+    const label = everydayName(fullName);
+    return {
+      value: code === "MX" ? label : shortCode,
+      label,
+      spellings: [fullName, label, shortCode].map(plain),
+    };
+  }),
+});
+
+export const COUNTRIES = [
+  describe(US, ["USA", "United States of America"]),
+  describe(CA, ["CAN"]),
+  describe(MX, ["MEX"]),
+];
+
+const spelled = (choices, text) => {
+  const spelling = plain(text);
+  return choices.find(({ spellings }) => spellings.includes(spelling));
+};
+
+export const regionsOf = (country) =>
+  COUNTRIES.find(({ code }) => code === country)?.regions ?? [];
+
+/** "USA" and "united states" give "US". Undefined when it is none of ours. */
+export const readCountry = (text) => spelled(COUNTRIES, text)?.code;
+
+/** "Texas" and "tx" give "TX"; "NLE" gives "Nuevo León". Undefined when the country has none such. */
+export const readRegion = (country, text) =>
+  spelled(regionsOf(country), text)?.value;
