@@ -1,0 +1,56 @@
+const inCountry = (country, currency, towns) =>
+  towns.map(([city, region, lat, lng]) => ({
+    city,
+    region,
+    country,
+    lat,
+    lng,
+    currency,
+  }));
+
+/** Real towns, each with the currency that its lots sell in. */
+export const TOWNS = [
+  ...inCountry("US", "USD", [
+    ["Kearney", "NE", 40.6995, -99.0815],
+    ["Grand Island", "NE", 40.9264, -98.342],
+    ["Ames", "IA", 42.0308, -93.6319],
+    ["Sioux City", "IA", 42.4963, -96.4049],
+    ["Salina", "KS", 38.8403, -97.6114],
+    ["Tulsa", "OK", 36.154, -95.9928],
+    ["Waco", "TX", 31.5493, -97.1467],
+    ["Lubbock", "TX", 33.5779, -101.8552],
+    ["Fort Worth", "TX", 32.7555, -97.3308],
+    ["Fargo", "ND", 46.8772, -96.7898],
+    ["Sioux Falls", "SD", 43.5446, -96.7311],
+    ["Mankato", "MN", 44.1636, -93.9994],
+    ["Eau Claire", "WI", 44.8113, -91.4985],
+    ["Peoria", "IL", 40.6936, -89.589],
+    ["Gary", "IN", 41.5934, -87.3464],
+    ["Lima", "OH", 40.7426, -84.1052],
+    ["Springfield", "MO", 37.209, -93.2923],
+    ["Harrisburg", "PA", 40.2732, -76.8867],
+    ["Syracuse", "NY", 43.0481, -76.1474],
+    ["Knoxville", "TN", 35.9606, -83.9207],
+    ["Macon", "GA", 32.8407, -83.6324],
+    ["Ocala", "FL", 29.1872, -82.1401],
+    ["Greeley", "CO", 40.4233, -104.7091],
+    ["Billings", "MT", 45.7833, -108.5007],
+    ["Twin Falls", "ID", 42.563, -114.4609],
+    ["Yakima", "WA", 46.6021, -120.5059],
+    ["Fresno", "CA", 36.7378, -119.7871],
+    ["Casa Grande", "AZ", 32.8795, -111.7574],
+  ]),
+  ...inCountry("CA", "CAD", [
+    ["Brandon", "MB", 49.8485, -99.9501],
+    ["Saskatoon", "SK", 52.1332, -106.67],
+    ["Red Deer", "AB", 52.2681, -113.8112],
+    ["Kamloops", "BC", 50.6745, -120.3273],
+    ["London", "ON", 42.9849, -81.2453],
+    ["Trois-Rivières", "QC", 46.343, -72.5421],
+  ]),
+  ...inCountry("MX", "USD", [
+    ["Monterrey", "Nuevo León", 25.6866, -100.3161],
+    ["Hermosillo", "Sonora", 29.0729, -110.9559],
+    ["Torreón", "Coahuila", 25.5428, -103.4068],
+  ]),
+];
