@@ -44,3 +44,15 @@ export const readCountry = (text) => spelled(COUNTRIES, text)?.code;
 /** "Texas" and "tx" give "TX"; "NLE" gives "Nuevo León". Undefined when the country has none such. */
 export const readRegion = (country, text) =>
   spelled(regionsOf(country), text)?.value;
+
+const EXTENTS = {
+  US: { south: 17, north: 72, west: -180, east: -64 },
+  CA: { south: 41, north: 84, west: -142, east: -52 },
+  MX: { south: 14, north: 33, west: -119, east: -86 },
+};
+
+/** Whether a position is in the box around a country. It catches slips, and draws no border. */
+export const liesIn = (country, lat, lng) => {
+  const { south, north, west, east } = EXTENTS[country];
+  return lat >= south && lat <= north && lng >= west && lng <= east;
+};

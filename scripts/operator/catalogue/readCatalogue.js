@@ -1,0 +1,50 @@
+import { listingOf } from "./columns.js";
+import { readHeader } from "./header.js";
+import { CatalogueError } from "./problems.js";
+import { readRow } from "./row.js";
+import { parseSheet, readText } from "./sheet.js";
+
+/**
+ * Checks a whole catalogue. Returns its `entries`, each `{ row, values }` with a value for each
+ * column that the file has, and the headers that it `ignored`. Throws if anything is wrong.
+ */
+export const parseCatalogue = (text) => {
+  const { header, rows } = parseSheet(text);
+  const layout = { headers: header.cells, ...readHeader(header) };
+  const entries = [];
+  const problems = [];
+  const firstRows = new Map();
+
+  for (const { row, cells } of rows) {
+    if (cells.every((cell) => !cell.trim())) continue;
+    if (cells.every((cell, place) => cell === header.cells[place])) continue;
+
+    const { values, problems: found } = readRow(cells, layout);
+    const { lotNumber } = values;
+    if (firstRows.has(lotNumber)) {
+      found.push({
+        column: "lot number",
+        message: `${lotNumber} is a duplicate of row ${firstRows.get(lotNumber)}.`,
+      });
+    } else if (lotNumber) {
+      firstRows.set(lotNumber, row);
+    }
+    problems.push(...found.map((problem) => ({ row, ...problem })));
+    entries.push({ row, values });
+  }
+
+  if (problems.length > 0) throw new CatalogueError(problems);
+  if (entries.length === 0) {
+    throw new Error("The file has no lots under its header.");
+  }
+  return { entries, ignored: layout.unknown };
+};
+
+export const readCatalogue = async (file) =>
+  parseCatalogue(await readText(file));
+
+/** A catalogue file as the listings that `newLotRecords` takes. */
+export const readListings = async (file, dealerId) => {
+  const { entries } = await readCatalogue(file);
+  return entries.map(({ values }) => listingOf(values, dealerId));
+};

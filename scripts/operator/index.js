@@ -1,0 +1,21 @@
+import fs from "node:fs";
+import { Command } from "commander";
+
+const program = new Command("npm run operator --")
+  .description("Runs a week's auction. The manual is docs/operator.md.")
+  .showHelpAfterError("Add --help to see how to use this command.");
+
+// Every file in commands/ exports one commander `command`.
+const folder = new URL("commands/", import.meta.url);
+for (const file of fs.readdirSync(folder)) {
+  if (!file.endsWith(".js")) continue;
+  const { command } = await import(new URL(file, folder));
+  program.addCommand(command.copyInheritedSettings(program));
+}
+
+/** Exits outright, since the Admin SDK would go on retrying a server that is not there. */
+const fail = (error) =>
+  process.stderr.write(`error: ${error.message}\n`, () => process.exit(1));
+
+process.on("uncaughtException", fail);
+await program.parseAsync().catch(fail);
