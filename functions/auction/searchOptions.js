@@ -27,3 +27,8 @@ export const RANGE_FILTERS = [
 
 export const MAX_SEARCH_LENGTH = 200;
 export const MAX_PAGE_SIZE = 100;
+export const DEFAULT_PAGE_SIZE = 24;
+export const MAX_FILTER_VALUES = 500;
+
+/** The one order beside `SORTS`. It needs the user's position. */
+export const DISTANCE_SORT = "distance";

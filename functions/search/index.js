@@ -1,1 +1,32 @@
-export const createSearch = () => ({ functions: {} });
+import { callable } from "../platform/callable.js";
+import { findLot } from "./findLot.js";
+import { followLots } from "./followLots.js";
+import { findLotSchema, searchSchema } from "./input.js";
+import { createLotIndex } from "./lotIndex.js";
+
+/** Finding lots. All of it is open to guests. */
+export const createSearch = (context) => {
+  const { db, clock } = context;
+  const index = createLotIndex();
+  const catchUp = followLots(db, index.put);
+
+  return {
+    functions: {
+      searchLots: callable(
+        context,
+        { input: searchSchema, memory: "1GiB", timeoutSeconds: 120 },
+        async ({ input }) => {
+          await catchUp();
+          return index.search(input, clock.now());
+        },
+      ),
+      findLot: callable(
+        context,
+        { input: findLotSchema, timeoutSeconds: 30 },
+        async ({ input, arrivedAt }) => ({
+          lot: await findLot(db, input.lotNumber, arrivedAt),
+        }),
+      ),
+    },
+  };
+};
