@@ -19,9 +19,14 @@ export const REFUSAL_MESSAGES = {
   unverified: "Verify your card before your first bid",
   suspended: "Bidding is suspended on this account",
   "own-lot": "You can't bid on your own dealership's lot",
+  "no-lot": "This lot can't be found",
+  "too-many": "Too many bids in one minute. Wait a moment, then bid again",
+  busy: "The auction was too busy to take your bid. It was not placed",
+  cancelled: "This bid was cancelled before it was placed",
 };
 
-const refusal = (reason, message = REFUSAL_MESSAGES[reason]) => ({
+/** A reason with its message, as a bid's ledger entry and its caller get them. */
+export const refusal = (reason, message = REFUSAL_MESSAGES[reason]) => ({
   reason,
   message,
 });

@@ -5,6 +5,7 @@ import * as z from "zod";
 const CODES = {
   "signed-out": "unauthenticated",
   unverified: "permission-denied",
+  suspended: "permission-denied",
   "own-lot": "permission-denied",
   forbidden: "permission-denied",
   "no-lot": "not-found",
@@ -25,8 +26,10 @@ export class Refusal extends HttpsError {
 
 /** An id that a caller supplies and that becomes part of a document's path. */
 export const idSchema = (name) => {
-  const message = `${name} must be 1 to 128 letters, digits, dots, colons, dashes or underscores`;
-  return z.string(message).regex(/^(?!\.+$|__)[\w.:-]{1,128}$/, message);
+  const message = `${name} must be an id of 1 to 128 characters, with no slash`;
+  return z
+    .string(message)
+    .regex(/^(?!\.+$|__)[^/\p{Cc}\p{Cs}]{1,128}$/u, message);
 };
 
 const readInput = (schema, data) => {
