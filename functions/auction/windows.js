@@ -1,6 +1,10 @@
 export const HOUR_MS = 3_600_000;
 export const DAY_MS = 24 * HOUR_MS;
 
+/** How long before the end max bids open, and one-tap bids. */
+export const PROXY_MS = 7 * DAY_MS;
+export const LIVE_MS = DAY_MS;
+
 /** A bid commits within this long of its arrival, or is refused as `busy`. */
 export const BID_DEADLINE_MS = 30_000;
 
@@ -13,8 +17,8 @@ export const OPEN_STATES = ["upcoming", "proxy", "live"];
 export const isFinal = (lot) => !OPEN_STATES.includes(lot.state);
 
 export const windowsOf = (endAt) => ({
-  proxyOpensAt: endAt - 7 * DAY_MS,
-  liveOpensAt: endAt - DAY_MS,
+  proxyOpensAt: endAt - PROXY_MS,
+  liveOpensAt: endAt - LIVE_MS,
   endAt,
 });
 

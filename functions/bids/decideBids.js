@@ -1,6 +1,10 @@
 import { applyBid } from "../auction/applyBid.js";
 import { bidderRefusal, refusal } from "../auction/bidRefusals.js";
-import { BID_DEADLINE_MS } from "../auction/windows.js";
+import {
+  BID_DEADLINE_MS,
+  auctionStateAt,
+  lotStateIn,
+} from "../auction/windows.js";
 import {
   eventRecords,
   lotRecord,
@@ -46,9 +50,11 @@ const changesOf = (before, accepted) => {
     return [maxBidRecord(lot, bidder, { now, firstBidAt })];
   });
 
+  // A bid brings the state up to date, so the schedule never has to compete for a hot lot.
+  const state = lotStateIn(auctionStateAt(lot.endAt, now));
   // A raised max leaves the public lot untouched, so that not even `updatedAt` tells of it.
   return [
-    ...(moved ? [lotRecord(lot)] : []),
+    ...(moved ? [lotRecord({ ...lot, state })] : []),
     secretRecord(lot, secret),
     ...maxBids,
     ...history,

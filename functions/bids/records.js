@@ -19,7 +19,7 @@ export const priceText = (lot) => formatMoney(lot.currentPrice, lot.currency);
 export const lotRecord = (lot) => ({
   path: `lots/${lot.id}`,
   data: {
-    ...pick(lot, BIDDING_FIELDS),
+    ...pick(lot, [...BIDDING_FIELDS, "state"]),
     updatedAt: FieldValue.serverTimestamp(),
   },
 });
