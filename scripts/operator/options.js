@@ -1,4 +1,5 @@
-import { InvalidArgumentError, Option } from "commander";
+import path from "node:path";
+import { Argument, InvalidArgumentError, Option } from "commander";
 import { closeOn } from "../../functions/auction/calendar.js";
 
 const readClose = (date) => {
@@ -27,3 +28,10 @@ export const dealerOption = () =>
   new Option("--dealer <id>", "the dealer's id, as given to add-dealer")
     .argParser(readDealerId)
     .makeOptionMandatory();
+
+/** npm runs a command in the project's root, but a path is meant from where it was typed. */
+export const readPath = (text) =>
+  path.resolve(process.env.INIT_CWD ?? "", text);
+
+export const emailArgument = () =>
+  new Argument("<email>", "the email that the account signs in with");

@@ -27,8 +27,8 @@ export const COLUMNS = [
   required("kind", ["kind"], text.oneOf(KINDS)),
   required("category", ["category"], text.line(80)),
   optional("year", ["year"], number.year),
-  optional("manufacturer", ["manufacturer", "make"], text.line(80), ""),
-  optional("model", ["model"], text.code(text.line(120)), ""),
+  optional("manufacturer", ["manufacturer", "make"], text.line(80)),
+  optional("model", ["model"], text.code(text.line(120))),
   optional("hours", ["hours", "hrs"], number.hours),
   optional(
     "mileage",
