@@ -1,12 +1,25 @@
 import { readDocument } from "../platform/documents.js";
 import { lotsUpdatedBetween, lotsUpdatedSince, openLots } from "./queries.js";
 
-const CATCH_UP_MS = 1000;
+export const CATCH_UP_MS = 1000;
+
+// Firestore stamps `updatedAt` when a write arrives, and the write may then wait for a lock. So a
+// write can appear in a stretch of time that was already read. Each catch-up reaches back a little,
+// for the usual wait. Two sweeps follow further behind and read each stretch once more: one for a
+// contended lot, and one past the 270 s that Firestore allows any transaction. One long overlap
+// would read a bulk change again every second.
 const OVERLAP_MS = 500;
-const SWEEP_LAGS_MS = [5000, 90_000];
+const SWEEPS = [
+  { lag: 5000, stretch: 5000 },
+  { lag: 300_000, stretch: 30_000 },
+];
+
 const FIRST_PAGE = 200;
 
-/** Hands each lot of a query to `onLot`, and gives Firestore's time at the start of the read. */
+/**
+ * Hands each lot of a query to `onLot`, and gives Firestore's time at the start of the read.
+ * Only a page tells that time when it is empty, and only a stream keeps a large read out of memory.
+ */
 const readLots = async (query, onLot) => {
   const { docs, readTime } = await query.limit(FIRST_PAGE).get();
   for (const snapshot of docs) onLot(readDocument(snapshot));
@@ -17,38 +30,39 @@ const readLots = async (query, onLot) => {
   return readTime.toMillis();
 };
 
-/** Gives `catchUp`, which hands `onLot` every open lot at first, and then each lot that changed. */
+/**
+ * Gives `catchUp`, which hands `onLot` every open lot at first and later each lot that changed.
+ * It reads at most once a second, and callers share a read that is under way.
+ */
 export const followLots = (db, onLot) => {
   let readAt, sweeps, running;
-  let startedAt = -Infinity;
+  let freshUntil = 0;
 
   const load = async () => {
     readAt = await readLots(openLots(db), onLot);
-    sweeps = SWEEP_LAGS_MS.map((lag) => ({ lag, since: readAt - lag }));
+    sweeps = SWEEPS.map((sweep) => ({ ...sweep, since: readAt - sweep.lag }));
   };
 
   const readChanges = async () => {
-    readAt = await readLots(
-      lotsUpdatedSince(db, { since: readAt - OVERLAP_MS }),
-      onLot,
-    );
+    const recent = lotsUpdatedSince(db, { since: readAt - OVERLAP_MS });
+    readAt = await readLots(recent, onLot);
     for (const sweep of sweeps) {
-      const { since, lag } = sweep;
+      const { since, lag, stretch } = sweep;
       const until = readAt - lag;
-      if (until - since < 5000) continue;
+      if (until - since < stretch) continue;
       await readLots(lotsUpdatedBetween(db, { since, until }), onLot);
       sweep.since = until;
     }
   };
 
   const run = async () => {
-    const start = performance.now();
+    const startedAt = performance.now();
     await (sweeps ? readChanges() : load());
-    startedAt = start;
+    freshUntil = startedAt + CATCH_UP_MS;
   };
 
   return async () => {
-    if (performance.now() - startedAt < CATCH_UP_MS) return;
+    if (performance.now() < freshUntil) return;
     await (running ??= run().finally(() => (running = null)));
   };
 };

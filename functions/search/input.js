@@ -9,7 +9,7 @@ import {
   RANGE_FILTERS,
   SORTS,
 } from "../auction/searchOptions.js";
-import { BAD_CURSOR } from "./cursor.js";
+import { BAD_CURSOR } from "./page.js";
 
 /** Firebase's client sends undefined as null, so both mean absent. */
 const optional = (schema, fallback) =>

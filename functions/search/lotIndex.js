@@ -1,36 +1,37 @@
 import { isEqual } from "es-toolkit";
+import { LIST_FILTERS } from "../auction/searchOptions.js";
 import { isFinal } from "../auction/windows.js";
-import { readCursor, writeCursor } from "./cursor.js";
 import { kilometresFrom } from "./distance.js";
-import { createListFilters, endAtFacet, rangeTests } from "./filters.js";
+import { createFacetCounter } from "./facets.js";
+import { createListFilter } from "./listFilter.js";
 import { listingOf } from "./listing.js";
-import { firstInOrder, orderOf } from "./orders.js";
+import { orderOf, rankLotNumbers } from "./orders.js";
+import { createPage } from "./page.js";
+import { rangeTests } from "./ranges.js";
 import { createTextIndex } from "./text/textIndex.js";
 
-/** The open lots, in memory. Each listing takes a new slot, and leaves a null when it goes. */
+/**
+ * The open lots, in memory. Each new or edited listing takes the next slot, and empties it when
+ * it goes. Once a third of the slots are empty, as after a close, the index is built afresh.
+ */
 export const createLotIndex = () => {
-  let byId, slots, textIndex, listFilters;
+  let byId, slots, textIndex, listFilters, isRanked;
 
   const add = (lot, listing) => {
-    const slot = slots.length;
-    const entry = { lot, listing, slot, choices: listFilters.add(listing) };
-    textIndex.add(slot, listing);
+    const entry = { lot, listing, slot: slots.length, rank: 0 };
+    for (const part of [textIndex, ...listFilters])
+      part.add(entry.slot, listing);
     slots.push(entry);
     byId.set(lot.id, entry);
+    isRanked = false;
   };
 
-  const rebuild = (entries) => {
+  const build = (entries) => {
     byId = new Map();
     slots = [];
     textIndex = createTextIndex();
-    listFilters = createListFilters();
+    listFilters = LIST_FILTERS.map(createListFilter);
     for (const { lot, listing } of entries) add(lot, listing);
-  };
-
-  const remove = ({ lot, slot }) => {
-    byId.delete(lot.id);
-    slots[slot] = null;
-    if (slots.length > 3 * byId.size) rebuild([...byId.values()]);
   };
 
   /** Takes in a lot as it now stands. A new price or open state costs no indexing. */
@@ -41,38 +42,39 @@ export const createLotIndex = () => {
       entry.lot = lot;
       return;
     }
-    if (entry) remove(entry);
+    if (entry) {
+      byId.delete(lot.id);
+      slots[entry.slot] = null;
+    }
     if (listing) add(lot, listing);
+  };
+
+  const tidy = () => {
+    if (slots.length > 1.5 * byId.size) build([...byId.values()]);
+    if (!isRanked) rankLotNumbers([...byId.values()]);
+    isRanked = true;
   };
 
   /** Answers a query that `searchSchema` has read. */
   const search = (query, now) => {
-    const { text, filters, near, cursor, pageSize } = query;
+    tidy();
+    const { text, filters, near } = query;
     const distanceOf = near && kilometresFrom(near);
-    const order = orderOf(query, distanceOf);
-    const after = cursor === undefined ? null : readCursor(order, cursor);
-
-    const isOpen = (slot) => slots[slot]?.listing.endAt > now;
-    const hasText = textIndex.match(text, isOpen);
+    const page = createPage(orderOf(query, distanceOf), query);
+    const counter = createFacetCounter(listFilters, filters);
     const tests = rangeTests(filters, distanceOf);
-    const { matches, facets } = listFilters.apply(
-      slots.filter(
-        (entry, slot) =>
-          hasText(slot) && isOpen(slot) && tests.every((test) => test(entry)),
-      ),
-      filters,
-    );
+    const isInRange = (entry) => tests.every((test) => test(entry));
+    const isOpen = (slot) => slots[slot]?.listing.endAt > now;
+    const hasText = textIndex.mark(text, isOpen);
 
-    const first = firstInOrder(matches, order, { after, count: pageSize + 1 });
-    const page = first.slice(0, pageSize);
-    return {
-      lots: page.map(({ id }) => byId.get(id).lot),
-      total: matches.length,
-      facets: { ...facets, endAt: endAtFacet(matches) },
-      cursor: first.length > pageSize ? writeCursor(order, page.at(-1)) : null,
-    };
+    for (let slot = 0; slot < slots.length; slot++) {
+      if (!hasText[slot] || !isOpen(slot)) continue;
+      const entry = slots[slot];
+      if (isInRange(entry) && counter.admit(entry)) page.offer(entry);
+    }
+    return { ...page.finish(), facets: counter.facets() };
   };
 
-  rebuild([]);
+  build([]);
   return { put, search };
 };

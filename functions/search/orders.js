@@ -18,40 +18,43 @@ const compareValues = (a, b, sign) => {
   return sign * (typeof a === "number" ? a - b : naturally(a, b));
 };
 
-const breakTie = (a, b) =>
-  compareValues(a.lotNumber, b.lotNumber, 1) || (a.id > b.id) - (a.id < b.id);
+const byLotNumber = (a, b, sign = 1) =>
+  compareValues(a.listing.lotNumber, b.listing.lotNumber, sign);
 
-/** One order of listings: its `name`, its `compare`, and the `fields` that this reads. */
+/** Most comparisons come down to lot numbers, so each entry carries its number's `rank`, from 1. */
+export const rankLotNumbers = (entries) =>
+  entries
+    .filter(({ listing }) => listing.lotNumber !== null)
+    .sort(byLotNumber)
+    .forEach((entry, at, sorted) => {
+      const isRepeat = at > 0 && byLotNumber(sorted[at - 1], entry) === 0;
+      entry.rank = isRepeat ? sorted[at - 1].rank : at + 1;
+    });
+
+const byRank = (a, b, sign) =>
+  a.rank && b.rank ? sign * (a.rank - b.rank) : byLotNumber(a, b, sign);
+
+const byId = ({ listing: a }, { listing: b }) => (a.id > b.id) - (a.id < b.id);
+
+const by = (read) => (a, b, sign) =>
+  compareValues(read(a.listing), read(b.listing), sign);
+
+const byField = (field) =>
+  field === "lotNumber" ? byRank : by((listing) => listing[field]);
+
+/** One order of entries: its `name`, its `compare`, and the `fields` of a listing that decide it. */
 export const orderOf = ({ sort, direction }, distanceOf) => {
   const fields = SORTED_FIELDS[sort] ?? [sort];
   const sign = direction === "asc" ? 1 : -1;
-  const readers =
-    sort === DISTANCE_SORT
-      ? [distanceOf]
-      : fields.map((field) => (listing) => listing[field]);
+  const [first, second] =
+    sort === DISTANCE_SORT ? [by(distanceOf)] : fields.map(byField);
   return {
     name: `${sort} ${direction}`,
     fields: [...fields, "lotNumber", "id"],
-    compare: (a, b) => {
-      for (const read of readers) {
-        const result = compareValues(read(a), read(b), sign);
-        if (result) return result;
-      }
-      return breakTie(a, b);
-    },
+    compare: (a, b) =>
+      first(a, b, sign) ||
+      second?.(a, b, sign) ||
+      byRank(a, b, 1) ||
+      byId(a, b),
   };
-};
-
-/** The first `count` listings past `after`, in order, without sorting all the others. */
-export const firstInOrder = (listings, { compare }, { after, count }) => {
-  let best = [];
-  let cutOff;
-  for (const listing of listings) {
-    if (cutOff && compare(listing, cutOff) > 0) continue;
-    if (after && compare(listing, after) <= 0) continue;
-    if (best.push(listing) < 2 * count) continue;
-    best = best.sort(compare).slice(0, count);
-    cutOff = best.at(-1);
-  }
-  return best.sort(compare).slice(0, count);
 };

@@ -27,9 +27,12 @@ const pairsOf = (words, isWanted = () => true) =>
         : [],
     );
 
-const eitherIsNumber = (...words) => words.map(termOf).some(isNumber);
+const eitherIsNumber = (word, next) => isNumber(word[0]) || isNumber(next[0]);
 
-/** The terms that find a listing: its `words`, and `compounds` that are typed as one word. */
+/**
+ * The terms that find a listing: the `words` that say what and where it is, `compounds` of two of
+ * those, the `remarks` of its description, and the `codes` that belong to it alone.
+ */
 export const listingTerms = (listing) => {
   const { country, region } = listing;
   const names = [
@@ -48,16 +51,14 @@ export const listingTerms = (listing) => {
     .map((code) => termOf(wordsOf(code).flat()))
     .filter(Boolean);
 
-  // A number in a description counts only beside its neighbour: "320 hours" is no model 320.
   return {
-    words: new Set([
-      ...names.flat().flatMap(stretchesOf),
+    words: new Set(names.flat().flatMap(stretchesOf)),
+    compounds: new Set(names.flatMap((words) => pairsOf(words))),
+    // Here a number counts only beside its neighbour: "320 hours" is no model 320.
+    remarks: new Set([
       ...description.flatMap(stretchesOf).filter((term) => !isNumber(term)),
-    ]),
-    compounds: new Set([
-      ...names.flatMap((words) => pairsOf(words)),
       ...pairsOf(description, eitherIsNumber),
-      ...codes,
     ]),
+    codes,
   };
 };

@@ -9,7 +9,12 @@ const NICKNAMES = new Map(
     digger: ["excavator"],
     disc: ["disk"],
     disk: ["disc"],
+    feet: ["ft"],
+    foot: ["ft"],
+    gal: ["gallon"],
+    gallon: ["gal"],
     genset: ["generator"],
+    golfcart: ["clubcar", "ezgo"],
     ih: ["international"],
     ihc: ["international"],
     jd: ["deere"],
@@ -18,8 +23,12 @@ const NICKNAMES = new Map(
     manlift: ["boomlift", "mastlift"],
     mf: ["massey"],
     nh: ["newholland"],
+    reefer: ["refrigerated"],
+    roller: ["compactor"],
+    saint: ["st"],
     semi: ["trucktractor", "heavytruck"],
     skidloader: ["skidsteer"],
+    st: ["saint"],
     trackhoe: ["excavator"],
     tyre: ["tire"],
     usa: ["unitedstates"],
@@ -28,12 +37,19 @@ const NICKNAMES = new Map(
   }),
 );
 
-/** Words of the trade that also start unrelated ones: cargo, cattle, ramp, trucking, Vancouver. */
-const WHOLE_WORDS = new Set(["car", "cat", "ram", "truck", "van"]);
+/** Words of the trade that also start unrelated ones: cargo, cattle, discharge, ramp…. */
+const WHOLE_WORDS = new Set(["car", "cat", "disc", "ram", "truck", "van"]);
 
 const FILLERS = new Set(
   "and at for in lot near of or sale the used with".split(" "),
 );
+
+/** What buyers add and many catalogues leave out. */
+const QUALIFIERS = new Set(
+  "big compact duty large mini small super".split(" "),
+);
+
+export const isQualifier = (term) => QUALIFIERS.has(term);
 
 export const isWholeWord = (term) => WHOLE_WORDS.has(term);
 
@@ -47,7 +63,7 @@ const singularsOf = (term) =>
       ]
     : [];
 
-const pluralsOf = (term) =>
+export const pluralsOf = (term) =>
   /\p{L}{3}$/u.test(term)
     ? [
         `${term.replace(/(?<=[^aeiou])y$/, "ie").replace(/([sxz]|[cs]h)$/, "$1e")}s`,

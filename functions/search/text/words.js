@@ -3,6 +3,7 @@ import { deburr } from "es-toolkit";
 const WORD = /[\p{L}\d]+(?:[\p{Pd}./'’&][\p{L}\d]+)*/gu;
 const PIECE = /\p{L}+|\d+/gu;
 const THOUSANDS_COMMA = /(?<=\d),(?=\d{3}(?!\d))/g;
+const FOOT_MARK = /(?<=\d)['’′](?!\p{L})/gu;
 
 export const hasDigit = (term) => /\d/.test(term);
 
@@ -16,6 +17,7 @@ export const wordsOf = (text) =>
     deburr(String(text ?? "").normalize("NFKC"))
       .toLowerCase()
       .replace(THOUSANDS_COMMA, "")
+      .replace(FOOT_MARK, " ft ")
       .match(WORD) ?? []
   ).map((word) => word.match(PIECE));
 

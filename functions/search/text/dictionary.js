@@ -1,0 +1,100 @@
+import { maxBy, range } from "es-toolkit";
+import SearchableMap from "minisearch/SearchableMap";
+import { isWholeWord, meaningsOf, pluralsOf } from "./vocabulary.js";
+import { endsInDigit, hasDigit, isNumber } from "./words.js";
+
+// The fewest characters at which a term is read in each way.
+const MIN_COMPOUND_START = 5;
+const MIN_CODE_START = 3;
+const MIN_ONE_SLIP = 4;
+const MIN_LOOK_ALIKE = 5;
+const MIN_TWO_SLIPS = 7;
+const MIN_UNMISTAKABLE = 9;
+
+const swapsOf = (term) =>
+  range(1, term.length).map(
+    (at) =>
+      term.slice(0, at - 1) + term[at] + term[at - 1] + term.slice(at + 1),
+  );
+
+/**
+ * The slots that have each term. Every look-up gives lists of slots. Results are never ranked, so
+ * this uses MiniSearch's tree of terms without its scoring.
+ */
+export const createDictionary = () => {
+  const words = new SearchableMap();
+  const compounds = new SearchableMap();
+  const remarks = new SearchableMap();
+  const codes = new SearchableMap();
+  const trees = Object.entries({ words, compounds, remarks, codes });
+
+  const add = (slot, terms) => {
+    for (const [kind, tree] of trees) {
+      for (const term of terms[kind]) {
+        const slots = tree.get(term);
+        if (slots) slots.push(slot);
+        else tree.set(term, [slot]);
+      }
+    }
+  };
+
+  /** The term itself, its singular or plural, or what it is a nickname for. */
+  const meaning = (term) =>
+    [...meaningsOf(term)]
+      .flatMap((form) =>
+        [words, compounds, remarks].map((tree) => tree.get(form)),
+      )
+      .concat([codes.get(term)])
+      .filter(Boolean);
+
+  const startingWith = (term, ...trees) =>
+    trees.flatMap((tree) => [...tree.atPrefix(term).values()]);
+
+  /** Longer terms that start with this one. A number is never made longer. */
+  const completing = (term) => {
+    if (endsInDigit(term) || isWholeWord(term)) return [];
+    return term.length < MIN_COMPOUND_START
+      ? startingWith(term, words, remarks)
+      : startingWith(term, words, remarks, compounds);
+  };
+
+  /** Short words lie a letter apart, as boat and bolt do, so only a swap reaches one. */
+  const spellingsNear = (term, slips, tree) =>
+    [
+      ...[...tree.fuzzyGet(term, slips).keys()].filter(
+        (other) => other.length >= MIN_LOOK_ALIKE,
+      ),
+      ...swapsOf(term).filter((swapped) => tree.has(swapped)),
+    ].filter((other) => other[0] === term[0] && !hasDigit(other));
+
+  /** The catalogue's other spellings of a word too long to be mistaken: "Frieghtliner". */
+  const misspelling = (term) =>
+    hasDigit(term) || term.length < MIN_UNMISTAKABLE
+      ? []
+      : spellingsNear(term, 1, words).flatMap(meaning);
+
+  /** The best guess at a term that no lot has: the start of a code, or the commonest near word. */
+  const guessing = (term, isOpen) => {
+    if (hasDigit(term)) {
+      const isCode = !isNumber(term) && term.length >= MIN_CODE_START;
+      return isCode ? startingWith(term, codes) : [];
+    }
+    const openCount = (other) =>
+      (words.get(other) ?? compounds.get(other)).filter(isOpen).length;
+    const allowed = [MIN_ONE_SLIP, MIN_TWO_SLIPS].filter(
+      (length) => term.length >= length,
+    ).length;
+    for (let slips = 1; slips <= allowed; slips++) {
+      const guesses = [term, ...pluralsOf(term)]
+        .flatMap((form) => [
+          ...spellingsNear(form, slips, words),
+          ...spellingsNear(form, slips, compounds),
+        ])
+        .filter(openCount);
+      if (guesses.length > 0) return meaning(maxBy(guesses, openCount));
+    }
+    return [];
+  };
+
+  return { add, meaning, completing, misspelling, guessing };
+};
