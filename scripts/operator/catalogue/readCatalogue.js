@@ -1,22 +1,34 @@
 import { listingOf } from "./columns.js";
 import { readHeader } from "./header.js";
+import { KILOMETRES } from "./numberCells.js";
 import { CatalogueError } from "./problems.js";
 import { readRow } from "./row.js";
 import { parseSheet, readText } from "./sheet.js";
+
+/** Why a row above the header cannot be passed over as a title, or null. */
+const titleProblem = (cells, layout, hasMileage) => {
+  const { values } = readRow(cells, layout);
+  if (values.lotNumber && values.startingPrice) {
+    return "this lot is above the header row. Move the header to the top.";
+  }
+  return hasMileage && cells.some((cell) => KILOMETRES.test(cell))
+    ? "this title speaks of kilometres. Check that every mileage is in miles, then delete it."
+    : null;
+};
 
 /**
  * Checks a whole catalogue. Returns its `entries`, each `{ row, values }` with a value for each
  * column that the file has, and the headers that it `ignored`. Throws if anything is wrong.
  */
 export const parseCatalogue = (text) => {
-  const { header, rows } = parseSheet(text);
+  const { titles, header, rows } = parseSheet(text);
   const layout = { headers: header.cells, ...readHeader(header) };
   const entries = [];
   const problems = [];
   const firstRows = new Map();
 
   for (const { row, cells } of rows) {
-    if (cells.every((cell) => !cell.trim())) continue;
+    // Sheets that were pasted together repeat their header.
     if (cells.every((cell, place) => cell === header.cells[place])) continue;
 
     const { values, problems: found } = readRow(cells, layout);
@@ -31,6 +43,12 @@ export const parseCatalogue = (text) => {
     }
     problems.push(...found.map((problem) => ({ row, ...problem })));
     entries.push({ row, values });
+  }
+
+  const hasMileage = entries.some(({ values }) => values.mileage);
+  for (const { row, cells } of titles) {
+    const message = titleProblem(cells, layout, hasMileage);
+    if (message) problems.push({ row, message });
   }
 
   if (problems.length > 0) throw new CatalogueError(problems);

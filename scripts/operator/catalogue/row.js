@@ -3,24 +3,28 @@ import { quote } from "../wording.js";
 import { BadCell } from "./problems.js";
 
 const BLANK = /^(|[-–—]+|n\/?a|none|null)$/i;
-const FORMULA_ERROR = /^#(N\/A|[A-Z/0]+[!?]|#+)$/;
-const DAMAGED = /[^\P{Cc}\t\r\n]|\uFFFD|[ÂÃ][\u00A0-\u00BF]|â€/u;
 const INVISIBLE = /[\u200B\u200E\u200F\u2060\uFEFF]/g;
 const KILOMETRE_UNIT = /^\s*(kms?|kilomet(re|er)s)\s*$/i;
+
+// What a spreadsheet leaves in a cell of any column when it has lost the value.
+const SPOILT = [
+  [/^#(N\/A|[A-Z/0]+[!?]|#+)$/, "is a spreadsheet's error, not a value."],
+  [
+    /^-?\d([.,]\d+)?E\+\d+$/,
+    "is in exponent form, which drops digits. Format the column as text and type it again.",
+  ],
+  [
+    /[^\P{Cc}\t\r\n]|\uFFFD|[ÂÃ][\u00A0-\u00BF]|â€/u,
+    "has a control character, or one damaged by not being read as UTF-8. Type it again.",
+  ],
+];
 
 const readCell = ({ read, required, blank }, text, values) => {
   if (BLANK.test(text)) {
     return required ? new BadCell("must be filled in.") : blank;
   }
-  if (FORMULA_ERROR.test(text)) {
-    return new BadCell("is a spreadsheet's error, not a value.");
-  }
-  if (DAMAGED.test(text)) {
-    return new BadCell(
-      "has a damaged character, as when a file is not opened as UTF-8. Type it again.",
-    );
-  }
-  return read(text, values);
+  const spoilt = SPOILT.find(([sign]) => sign.test(text));
+  return spoilt ? new BadCell(spoilt[1]) : read(text, values);
 };
 
 const positionProblem = ({ country, lat, lng }) => {

@@ -1,5 +1,6 @@
 import fs from "node:fs";
 import { CsvError, parse } from "csv-parse/sync";
+import { maxBy } from "es-toolkit/array";
 import { formatNumber } from "../../../functions/auction/money.js";
 import { columnHeaded } from "./columns.js";
 import { CatalogueError } from "./problems.js";
@@ -10,7 +11,9 @@ export const MAX_ROWS = 100_000;
 const MAX_BYTES = MAX_MEGABYTES * 1024 * 1024;
 const DELIMITERS = [",", ";", "\t", "|"];
 const HEADER_WITHIN_ROWS = 50;
+const HEADER_WITHIN_CHARACTERS = 100_000;
 const HEADERS_TO_RECOGNISE = 2;
+const SPREADSHEET_ROWS = 2 ** 20;
 
 /** A file's text, without its byte-order mark. */
 export const readText = async (file) => {
@@ -35,62 +38,86 @@ export const readText = async (file) => {
   }
 };
 
-const isHeader = (cells) =>
-  cells.filter(columnHeaded).length >= HEADERS_TO_RECOGNISE;
+/** How many different columns these cells name. */
+const headerCount = (cells) =>
+  new Set(cells.map(columnHeaded).filter(Boolean)).size;
 
-/** The delimiter that splits one of the first lines into headers. A title's commas don't count. */
+/** The delimiter that splits one of the first lines into the most headers. */
 const delimiterOf = (text) => {
-  const lines = text.split(/\r\n?|\n/, HEADER_WITHIN_ROWS);
-  return DELIMITERS.find((delimiter) =>
-    lines.some((line) => isHeader(line.replaceAll('"', "").split(delimiter))),
+  const lines = text
+    .slice(0, HEADER_WITHIN_CHARACTERS)
+    .replaceAll('"', "")
+    .split(/[\r\n]+/, HEADER_WITHIN_ROWS);
+  return maxBy(DELIMITERS, (delimiter) =>
+    Math.max(...lines.map((line) => headerCount(line.split(delimiter)))),
   );
 };
 
-const unclosedQuote = (row) =>
-  new CatalogueError([
-    { row, message: 'a cell opens with a quote (") that is never closed.' },
-  ]);
+const refuseRow = (row, message) => new CatalogueError([{ row, message }]);
 
+const UNCLOSED = 'a cell opens with a quote (") that is never closed.';
+
+/** The rows that hold anything. A spreadsheet may save a million empty ones after them. */
 const parseRows = (text, delimiter) => {
+  let filled = 0;
+  const keepFilled = (cells, { records: row }) => {
+    const isFilled = cells.some((cell) => cell.trim());
+    if (row > SPREADSHEET_ROWS || (isFilled && ++filled > MAX_ROWS)) {
+      throw new Error(
+        `The file has more than the limit of ${formatNumber(MAX_ROWS)} rows. Split it into smaller files.`,
+      );
+    }
+    return isFilled ? { row, cells } : null;
+  };
   try {
     return parse(text, {
       delimiter,
       record_delimiter: ["\r\n", "\n", "\r"],
+      ltrim: true,
       relax_column_count: true,
       // Tab-separated files leave an inch mark, as in 72" bucket, unquoted.
       relax_quotes: true,
-      to: MAX_ROWS + 1,
-    }).map((cells, index) => ({ row: index + 1, cells }));
+      on_record: keepFilled,
+    });
   } catch (error) {
-    throw error instanceof CsvError ? unclosedQuote(error.records + 1) : error;
+    throw error instanceof CsvError
+      ? refuseRow(error.records + 1, UNCLOSED)
+      : error;
   }
 };
 
 /**
- * A file's `header` and the `rows` under it, each `{ row, cells }` and numbered as a
- * spreadsheet does: a title and an empty row count, and a cell of several lines counts once.
+ * A file's `header`, the `titles` above it and the `rows` under it. Each is `{ row, cells }`,
+ * numbered as a spreadsheet does: an empty row counts, and a cell of several lines counts once.
  */
 export const parseSheet = (text) => {
   const delimiter = delimiterOf(text);
-  const rows = delimiter ? parseRows(text, delimiter) : [];
-  if (rows.length > MAX_ROWS) {
+  // A spreadsheet shows no row for a first line such as "sep=;".
+  const rows = parseRows(text.replace(/^sep=.\r?\n/i, ""), delimiter);
+  const header = maxBy(rows.slice(0, HEADER_WITHIN_ROWS), ({ cells }) =>
+    headerCount(cells),
+  );
+  if (!header || headerCount(header.cells) < HEADERS_TO_RECOGNISE) {
     throw new Error(
-      `The file has more than the limit of ${formatNumber(MAX_ROWS)} rows. Split it into smaller files.`,
+      `The file ${header ? "has no header row" : "is empty"}. It must be saved as "CSV UTF-8", with columns such as "lot number" and "starting price": see docs/catalogue.md.`,
     );
   }
-  const header = rows.find(({ cells }) => isHeader(cells));
-  if (!header) {
-    throw new Error(
-      'The file has no header row naming its columns, such as "lot number" and "starting price". It must be saved as "CSV UTF-8": see docs/catalogue.md.',
-    );
-  }
+  const width = header.cells.length;
 
   // A stray opening quote runs on to the next inch mark, and takes the rows between with it.
   const holdsRows = (cell) =>
-    /^".*[\r\n]/.test(cell) &&
-    cell.split(delimiter).length >= header.cells.length;
+    /^".*[\r\n]/.test(cell) && cell.split(delimiter).length >= width;
   const merged = rows.find(({ cells }) => cells.some(holdsRows));
-  if (merged) throw unclosedQuote(merged.row);
+  if (merged) throw refuseRow(merged.row, UNCLOSED);
 
-  return { header, rows: rows.slice(header.row) };
+  const last = rows.at(-1);
+  if (
+    last.cells.length < width &&
+    !/[\r\n]/.test(text.slice(text.trimEnd().length))
+  ) {
+    throw refuseRow(last.row, "the file ends in the middle of this row.");
+  }
+
+  const place = rows.indexOf(header);
+  return { titles: rows.slice(0, place), header, rows: rows.slice(place + 1) };
 };

@@ -7,9 +7,7 @@ import { BadCell } from "./problems.js";
 // Each reader takes a cell's text and the row's values so far, and returns a value or a BadCell.
 
 const MONTH = "(Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec)";
-const REFORMATTED = new RegExp(
-  `^(\\d([.,]\\d+)?E\\+\\d+|\\d\\d?-${MONTH}|${MONTH}-\\d\\d)$`,
-);
+const DATE = new RegExp(`^(\\d\\d?-${MONTH}|${MONTH}-\\d\\d)$`);
 const LOT_NUMBER = /^[A-Z\d][A-Z\d-]{0,19}$/;
 const MEDIA_KEY = /^(?!.*\.\.)\w[\w./-]{0,199}$/;
 const KEY_SEPARATOR = /[|;,\n]|(?<=\.\w{3,4})\s/;
@@ -19,16 +17,23 @@ const either = new Intl.ListFormat("en-GB", { type: "disjunction" });
 export const paragraphs = (maxLength) => (text) =>
   text.length > maxLength
     ? new BadCell(`is longer than ${formatNumber(maxLength)} characters.`)
-    : text.replace(/\r\n?/g, "\n");
+    : text.replace(/\r\n?/g, "\n").replaceAll("\u00A0", " ");
 
+/** A name on one line. Autocorrect's F–350 and O’Neill are the same names as F-350 and O'Neill. */
 export const line = (maxLength) => (text) =>
-  paragraphs(maxLength)(text.replace(/\s+/g, " "));
+  paragraphs(maxLength)(
+    text
+      .replace(/\s+/g, " ")
+      .replace(/[‘’]/g, "'")
+      .replace(/[“”]/g, '"')
+      .replace(/\p{Pd}/gu, "-"),
+  );
 
 /** Text that a spreadsheet takes for a number or a date, unless it is typed `'0042` or `="0042"`. */
 export const code = (read) => (text) =>
-  REFORMATTED.test(text)
+  DATE.test(text)
     ? new BadCell(
-        "was turned into a number or a date by the spreadsheet. Format the column as text and type it again.",
+        "was turned into a date by the spreadsheet. Format the column as text and type it again.",
       )
     : read(text.replace(/^="(.+)"$|^'(\w+)$/, "$1$2"));
 
