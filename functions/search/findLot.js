@@ -1,29 +1,39 @@
-import { capitalize, sortBy, uniq } from "es-toolkit";
+import { sortBy, uniq } from "es-toolkit";
 import { readLotNumber } from "../auction/lots.js";
-import { lotPhaseAt } from "../auction/windows.js";
 import { readDocument } from "../platform/documents.js";
 import { lotsNumbered } from "./queries.js";
 
-const PREFERENCE = {
-  live: 0,
-  proxy: 0,
-  upcoming: 0,
-  closing: 1,
-  sold: 1,
-  unsold: 1,
-  withdrawn: 2,
+/** Four letters have 16 spellings, and a query takes 30. */
+const MAX_MIXED_CASES = 16;
+
+/** The import stores capitals, but the back office may not, and Firestore matches exactly. */
+const casesOf = (number) => {
+  const mixed = [...number].reduce(
+    (starts, letter) =>
+      uniq(
+        [letter.toLowerCase(), letter].flatMap((next) =>
+          starts.map((start) => start + next),
+        ),
+      ).slice(0, MAX_MIXED_CASES),
+    [""],
+  );
+  return uniq([number, ...mixed]);
 };
 
-/** The lot that a typed number means: the next to close, or else the latest closed. */
+/**
+ * The lot that a typed number means: the next to close, which is open before it is upcoming,
+ * or else the latest closed. A withdrawn lot comes last.
+ */
 export const findLot = async (db, typed, now) => {
-  const number = readLotNumber(typed);
+  const number = readLotNumber(typed.toWellFormed());
   if (!number) return null;
-  const lotNumbers = uniq([number, number.toLowerCase(), capitalize(number)]);
-  const { docs } = await lotsNumbered(db, { lotNumbers }).get();
+  const { docs } = await lotsNumbered(db, {
+    lotNumbers: casesOf(number),
+  }).get();
   const [lot = null] = sortBy(docs.map(readDocument), [
-    (lot) => PREFERENCE[lotPhaseAt(lot, now)],
-    (lot) => lot.endAt <= now,
-    (lot) => Math.abs(lot.endAt - now),
+    ({ state }) => state === "withdrawn",
+    ({ endAt }) => endAt <= now,
+    ({ endAt }) => Math.abs(endAt - now),
   ]);
   return lot;
 };

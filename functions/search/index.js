@@ -1,3 +1,7 @@
+import {
+  similarSales,
+  similarSalesSchema,
+} from "../comparables/similarSales.js";
 import { callable } from "../platform/callable.js";
 import { findLot } from "./findLot.js";
 import { followLots } from "./followLots.js";
@@ -26,6 +30,11 @@ export const createSearch = (context) => {
         async ({ input, arrivedAt }) => ({
           lot: await findLot(db, input.lotNumber, arrivedAt),
         }),
+      ),
+      similarSales: callable(
+        context,
+        { input: similarSalesSchema, timeoutSeconds: 30 },
+        ({ input }) => similarSales(db, input.lotId),
       ),
     },
   };

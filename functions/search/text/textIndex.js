@@ -1,7 +1,7 @@
 import { readLotNumber } from "../../auction/lots.js";
 import { createDictionary } from "./dictionary.js";
 import { listingTerms } from "./listingTerms.js";
-import { isFiller, isQualifier } from "./vocabulary.js";
+import { couldBeName, isFiller, isQualifier } from "./vocabulary.js";
 import { termOf, wordsOf } from "./words.js";
 
 /** A shorter word is read as a start only while it is still being typed. */
@@ -36,10 +36,7 @@ export const createTextIndex = () => {
     const terms = words.flatMap((pieces) => {
       const [first, ...rest] = pieces;
       const isRunTogether =
-        rest.length > 0 &&
-        /^\p{L}{2}/u.test(first) &&
-        !anyOpen(lookUp(termOf(pieces))) &&
-        anyOpen(meaning(first));
+        rest.length > 0 && couldBeName(first) && anyOpen(meaning(first));
       return isRunTogether ? [first, termOf(rest)] : termOf(pieces);
     });
 

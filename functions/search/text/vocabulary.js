@@ -55,6 +55,9 @@ export const isWholeWord = (term) => WHOLE_WORDS.has(term);
 
 export const isFiller = (term) => FILLERS.has(term);
 
+export const couldBeName = (term) =>
+  NICKNAMES.has(term) || /^\p{L}{3}/u.test(term);
+
 const singularsOf = (term) =>
   /\p{L}{2}[^s\d]s$/u.test(term)
     ? [
