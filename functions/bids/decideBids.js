@@ -74,7 +74,8 @@ export const decideBids = (before, bids) => {
 
     const { lot, secret } = accepted.at(-1) ?? before;
     const { reservePrice = null, lastPlace = 0 } = secret;
-    const terms = { startingPrice: lot.startingPrice, reservePrice };
+    const { startingPrice, endAt } = lot;
+    const terms = { startingPrice, reservePrice, endAt };
     const place = lastPlace + 1;
     const step = applyBid(lot, { ...secret, lastPlace: place }, bid);
     if (step.refusal) {

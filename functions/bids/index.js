@@ -33,7 +33,7 @@ const isSameBid = (entry, bid) =>
   ["lotId", "type", "amount"].every((field) => entry[field] === bid[field]);
 
 /** Returns a ledger entry's reply, or throws its refusal. */
-const answerFrom = (entry) => {
+export const answerFrom = (entry) => {
   if (entry.refusal) throw new Refusal({ ...entry.refusal, recorded: true });
   return entry.reply;
 };

@@ -1,36 +1,27 @@
-import { FieldValue, GrpcStatus, Timestamp } from "firebase-admin/firestore";
+import { FieldValue, Timestamp } from "firebase-admin/firestore";
+import { addAlerts } from "../alerts/addAlerts.js";
 import { alertRecord } from "../alerts/records.js";
 import { lotTitle } from "../auction/lots.js";
 import { readDocument } from "../platform/documents.js";
 import { maxBidsOn, watchesOn, withdrawnLots } from "./queries.js";
 import { forEachPart, revise } from "./revise.js";
 
-const createOnce = (db, { path, data }) =>
-  db
-    .doc(path)
-    .create(data)
-    .catch((error) => {
-      if (error.code !== GrpcStatus.ALREADY_EXISTS) throw error;
-    });
-
 /** Every step can be repeated, and the lot is marked last, so a run that is cut off resumes. */
 const voidBidsOn = async ({ db, clock }, lot) => {
   const now = clock.now();
   const tell = (snapshots, more = "") =>
-    Promise.all(
+    addAlerts(
+      db,
       snapshots.map((snapshot) =>
-        createOnce(
-          db,
-          alertRecord({
-            userId: snapshot.get("userId"),
-            type: "withdrawn",
-            cause: lot.id,
-            now,
-            title: `Lot ${lot.lotNumber} was withdrawn`,
-            body: `${lotTitle(lot)} is no longer for sale.${more}`,
-            lotId: lot.id,
-          }),
-        ),
+        alertRecord({
+          userId: snapshot.get("userId"),
+          type: "withdrawn",
+          cause: lot.id,
+          now,
+          title: `Lot ${lot.lotNumber} was withdrawn`,
+          body: `${lotTitle(lot)} is no longer for sale.${more}`,
+          lotId: lot.id,
+        }),
       ),
     );
   const changes = {
