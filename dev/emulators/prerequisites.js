@@ -1,7 +1,7 @@
 import { once } from "node:events";
 import net from "node:net";
 import which from "which";
-import { HOST } from "./environment.js";
+import { HOST, ports } from "./environment.js";
 
 /** The path of the first of these programs on PATH. Throws `advice` if there is none. */
 export const requireProgram = (names, advice) => {
@@ -20,4 +20,17 @@ export const requireFreePort = async (port, purpose) => {
     );
   });
   await once(probe.close(), "close");
+};
+
+/** Names a program or port that the emulators lack. Returns the path of the Firebase CLI. */
+export const requireEmulators = async () => {
+  const firebase = requireProgram(
+    ["firebase"],
+    "Install the Firebase CLI: npm install -g firebase-tools",
+  );
+  requireProgram(["java"], "The Firestore emulator needs Java.");
+  const { app, ...needed } = ports();
+  for (const [name, port] of Object.entries(needed))
+    await requireFreePort(port, name);
+  return firebase;
 };

@@ -5,7 +5,7 @@ import { devClock } from "../server/clock.js";
 import { startPushRelay } from "../server/pushRelay.js";
 import { PROJECT_ID } from "../settings.js";
 import { HOST, ROOT, pointAtEmulators, ports } from "./environment.js";
-import { requireFreePort, requireProgram } from "./prerequisites.js";
+import { requireEmulators } from "./prerequisites.js";
 import { startProcess } from "./processes.js";
 
 /** `firebase.dev.json` with this run's addresses. The CLI wants it at the root. */
@@ -30,14 +30,7 @@ export const startEmulators = async (
   onExit,
   { functions = true, dataFolder, host = HOST, onLine } = {},
 ) => {
-  const firebase = requireProgram(
-    ["firebase"],
-    "Install the Firebase CLI: npm install -g firebase-tools",
-  );
-  requireProgram(["java"], "The Firestore emulator needs Java.");
-  const { app, ...needed } = ports();
-  for (const [name, port] of Object.entries(needed))
-    await requireFreePort(port, name);
+  const firebase = await requireEmulators();
 
   devClock.set(Date.now());
   onExit(await startPushRelay(host));
