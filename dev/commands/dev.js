@@ -1,6 +1,6 @@
 import fs from "node:fs";
 import { setTimeout as sleep } from "node:timers/promises";
-import { Command } from "commander";
+import { Command, Option } from "commander";
 import { connect } from "../../functions/platform/context.js";
 import { call } from "../emulators/call.js";
 import {
@@ -10,34 +10,60 @@ import {
   devPath,
   ports,
 } from "../emulators/environment.js";
-import { requireFreePort } from "../emulators/prerequisites.js";
+import {
+  requireEmulators,
+  requireFreePort,
+} from "../emulators/prerequisites.js";
 import { runCommand, startProcess } from "../emulators/processes.js";
 import { startEmulators } from "../emulators/startEmulators.js";
+import { loadSamples } from "../samples/loadSamples.js";
+import { LOGINS, PASSWORD } from "../samples/people.js";
 import { restoreClock } from "../server/clock.js";
 import { createDevFunctions } from "../server/devFunctions.js";
 import { READY } from "../settings.js";
 
 const TICK_MS = 3000;
-const WARMED = ["getServerTime", "searchLots", "findLot", "placeBid"];
+const PATIENCE_MS = 10_000;
+
+/** A warm callable holds a process, so those that are seldom called start on demand. */
+const LEFT_COLD = [
+  "deleteAccount",
+  "devSetClock",
+  "resolveBid",
+  "resolveMessage",
+];
 
 const options = new Command("npm run dev --")
   .option("--no-app", "start the server only")
   .option("--empty", "start with no data and save none")
-  .option("--reset", "delete the saved data first")
+  .addOption(
+    new Option("--reset", "delete the saved data first").conflicts("empty"),
+  )
   .option("--lan", "listen on every address, for a phone on this network")
   .parse()
   .opts();
 
-const showErrors = (line) => /error/i.test(line) && console.error(line);
+const showErrors = (line) =>
+  /(?<!not a fatal )error|failed/i.test(line) && console.error(line);
 
-/** The emulator never fires `onSchedule`, so this ticks the same handler. */
-const tickSchedule = async () => {
-  const { runSchedule } = createDevFunctions();
-  for (;;) {
-    await runSchedule.run().catch(console.error);
-    await sleep(TICK_MS);
-  }
+/** Runs `work(signal)`. On exit it is told to stop, and is waited for before the data is saved. */
+const untilExit = (onExit, work) => {
+  const exit = new AbortController();
+  const working = work(exit.signal);
+  onExit(() => {
+    exit.abort();
+    return Promise.race([Promise.allSettled([working]), sleep(PATIENCE_MS)]);
+  });
+  return working;
 };
+
+const warmCallables = (functions) =>
+  Promise.allSettled(
+    Object.keys(functions)
+      .filter((name) => functions[name].__endpoint.callableTrigger)
+      .filter((name) => !LEFT_COLD.includes(name))
+      .map((name) => call(name)),
+  );
 
 const startApp = async (onExit) => {
   const metro = startProcess(
@@ -63,31 +89,56 @@ const startApp = async (onExit) => {
   return metro;
 };
 
+const announce = () => {
+  const address = options.app
+    ? `localhost:${ports().app}`
+    : `${HOST}:${ports().functions}`;
+  const emails = LOGINS.map(({ email }) => email).join(", ");
+  const logins = options.empty
+    ? "no data"
+    : `test logins ${emails} (password: ${PASSWORD})`;
+  console.log(`${READY} at http://${address} with ${logins}`);
+};
+
+/** Gets the running emulators ready, then ticks the schedule, since they never fire `onSchedule`. */
+const serve = async (signal) => {
+  const functions = createDevFunctions();
+  const tick = () => functions.runSchedule.run().catch(console.error);
+
+  await restoreClock(connect().db);
+  await Promise.all([
+    warmCallables(functions),
+    options.empty || loadSamples(signal),
+  ]);
+  await tick();
+  signal.throwIfAborted();
+  announce();
+  for (;;) {
+    await sleep(TICK_MS, null, { signal });
+    await tick();
+  }
+};
+
 runCommand(async (onExit) => {
-  const dataFolder = options.empty ? undefined : devPath("data");
+  // Each port offset has its own data, so runs that are side by side never save over each other.
+  const dataFolder = devPath(`data-${ports().firestore}`);
   if (options.app) await requireFreePort(ports().app, "app");
-  await requireFreePort(ports().firestore, "firestore");
-  if (options.reset)
-    fs.rmSync(devPath("data"), { recursive: true, force: true });
+  await requireEmulators();
+  if (options.reset) fs.rmSync(dataFolder, { recursive: true, force: true });
 
   console.log("Starting the emulators…");
   const running = await Promise.all([
     startEmulators(onExit, {
-      dataFolder,
+      dataFolder: options.empty ? undefined : dataFolder,
       host: options.lan ? "0.0.0.0" : HOST,
       onLine: showErrors,
     }),
     ...(options.app ? [startApp(onExit)] : []),
   ]);
-  await restoreClock(connect().db);
-  await Promise.allSettled(WARMED.map((name) => call(name)));
-  tickSchedule();
 
-  const address = options.app
-    ? `localhost:${ports().app}`
-    : `${HOST}:${ports().functions}`;
-  console.log(`${READY} at http://${address}`);
-
-  await Promise.race(running.map(({ exited }) => exited));
+  await Promise.race([
+    untilExit(onExit, serve),
+    ...running.map(({ exited }) => exited),
+  ]);
   throw new Error("A dev server stopped, so the rest were stopped too.");
 });

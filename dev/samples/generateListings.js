@@ -1,6 +1,6 @@
 import { upperFirst } from "es-toolkit";
 import { DEALERS } from "./dealers.js";
-import { FILMED, photoKey, videoKey } from "./mediaKeys.js";
+import { FILMED, VIEWS, photoKey, videoKey } from "./mediaKeys.js";
 import { MODELS } from "./models.js";
 import { createRandom } from "./random.js";
 import { TOWNS } from "./towns.js";
@@ -57,16 +57,16 @@ const describe = (random, { features, kind }) => {
 
 const galleryOf = (random, { category, paints }) => {
   const paint = random.pick(paints);
-  const sides = random.chance(0.5) ? ["right", "left"] : ["left", "right"];
+  const [right, left, close] = VIEWS;
+  const sides = random.chance(0.5) ? [right, left] : [left, right];
   return {
-    photos: [...sides, "close"].map((view) => photoKey(category, paint, view)),
+    photos: [...sides, close].map((view) => photoKey(category, paint, view)),
     videos: FILMED[category] === paint ? [videoKey(category, paint)] : [],
   };
 };
 
 /** An amount as a person would choose it: 41,873 becomes 42,000. */
-export const roundAmount = (amount, figures = 2) =>
-  Math.round(Number(amount.toPrecision(figures)));
+export const roundAmount = (amount) => Number(amount.toPrecision(2));
 
 /**
  * One used machine of a model: its `listing`, without a lot number, and what it is `worth`
@@ -103,11 +103,11 @@ export const generateMachine = (
     ...town,
     startingPrice: roundAmount(worth * random.between(0.2, 0.45)),
     reservePrice: random.chance(0.25)
-      ? roundAmount(worth * random.between(0.7, 1.05))
+      ? roundAmount(worth * random.between(0.5, 0.9))
       : null,
     ...galleryOf(random, model),
   };
-  return { listing, worth };
+  return { model, town, listing, worth };
 };
 
 /** Now and then leaves a field blank, as real catalogues do. */

@@ -2,6 +2,8 @@ import { kebabCase } from "es-toolkit";
 
 // A media key is the file's path below dev/public/media.
 
+export const VIEWS = ["right", "left", "close"];
+
 export const photoKey = (category, paint, view) =>
   `${kebabCase(category)}/${paint}-${view}.webp`;
 
