@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { chunk, maxBy } from "es-toolkit";
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { oneStepAbove } from "../../functions/auction/increments.js";
 import { checkLot } from "../../functions/audit/checkLot.js";
 import { replayLedger } from "../../functions/audit/replay.js";
