@@ -54,7 +54,13 @@ export default [
     },
   },
   {
-    files: ["functions/**", "scripts/**", "dev/**", "test/**", "*.config.js"],
+    files: [
+      "functions/**",
+      "scripts/**",
+      "dev/**",
+      "test/**",
+      "*.config.{js,cjs}",
+    ],
     languageOptions: { globals: globals.node },
   },
   { files: ["test/native/**"], languageOptions: { globals: globals.jest } },
