@@ -1,6 +1,6 @@
 import cardValidator from "card-validator";
-import { parsePhoneNumberFromString } from "libphonenumber-js/min";
 import * as z from "zod";
+import { parsePhone } from "./phones.js";
 import { readCountry, readRegion } from "./places.js";
 
 // Each input's rules, declared once for the app's forms and for the server.
@@ -10,12 +10,6 @@ export const MAX_MESSAGE_LENGTH = 2000;
 
 /** The bidding terms that a registration agrees to. */
 export const TERMS_VERSION = "2027-01";
-
-/** A phone number as people type it, in E.164 form, or undefined. */
-export const readPhone = (text, country = "US") => {
-  const phone = parsePhoneNumberFromString(text, country);
-  return phone?.isPossible() ? phone.number : undefined;
-};
 
 const required = (message) => z.string(message).trim().min(1, message);
 
@@ -45,7 +39,7 @@ const readPlace = (values) => {
   return {
     country,
     region: readRegion(country, values.region),
-    phone: readPhone(values.phone, country),
+    phone: parsePhone(values.phone, country),
   };
 };
 

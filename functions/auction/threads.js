@@ -1,3 +1,6 @@
+export const MESSAGING_DISABLED_MESSAGE =
+  "This seller takes calls, not messages";
+
 export const threadIdOf = (lotId, bidderId) => `${lotId}_${bidderId}`;
 
 /** The side of a thread or a sale that a user is on: `dealer`, `bidder` or null. */

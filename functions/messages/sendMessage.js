@@ -3,6 +3,7 @@ import { activeUser } from "../accounts/activeUser.js";
 import { alertRecord } from "../alerts/records.js";
 import { lotTitle } from "../auction/lots.js";
 import {
+  MESSAGING_DISABLED_MESSAGE,
   otherSide,
   sideOf,
   threadIdOf,
@@ -18,7 +19,7 @@ const MESSAGES = {
   "no-lot": "No such lot",
   "own-lot": "This is your own dealership's lot",
   forbidden: "This conversation is not yours",
-  "messaging-off": "This seller takes calls, not messages",
+  "messaging-off": MESSAGING_DISABLED_MESSAGE,
   "no-thread": "This bidder has no conversation about this lot",
   cancelled: "This message was cancelled. Send it again",
 };

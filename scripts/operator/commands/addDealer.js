@@ -5,8 +5,9 @@ import { openProject } from "../project.js";
 /** The fields that the options set. */
 const readFields = async ({ name, phone, messaging }) => {
   // Loaded here, so that no other command waits for the phone and form libraries.
-  const { MAX_NAME_LENGTH, readPhone } =
+  const { MAX_NAME_LENGTH } =
     await import("../../../functions/auction/forms.js");
+  const { parsePhone } = await import("../../../functions/auction/phones.js");
   const fields = {};
   if (name !== undefined) {
     fields.name = name.trim().replace(/\s+/g, " ");
@@ -15,7 +16,7 @@ const readFields = async ({ name, phone, messaging }) => {
     }
   }
   if (phone !== undefined) {
-    fields.phone = readPhone(phone);
+    fields.phone = parsePhone(phone);
     if (!fields.phone) {
       throw new Error(
         `--phone "${phone}" is not a phone number with its area code.`,
