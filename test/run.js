@@ -6,53 +6,83 @@ import { Command } from "commander";
 import { ROOT } from "../dev/emulators/environment.js";
 import { runCommand } from "../dev/emulators/processes.js";
 import { startEmulators } from "../dev/emulators/startEmulators.js";
+import { exportWebBuild, serveWebBuild } from "./support/webBuild.js";
+
+const NODE_TEST_ARGS = ["--test", "--test-reporter=spec"];
+const JEST_ARGS = ["node_modules/jest/bin/jest.js", "--runTestsByPath"];
 
 const command = new Command("npm test --")
-  .argument("[words...]", "run only the test files whose path has one of these")
+  .argument(
+    "[filters...]",
+    "run only the test files whose path contains one of these",
+  )
   .option(
     "--attach",
-    "use emulators that are running, at HAMMERDAY_PORT_OFFSET",
+    "use the emulators that are running at HAMMERDAY_PORT_OFFSET",
   )
+  .option("--no-build", "reuse the last web build")
   .parse();
+const options = command.opts();
 
 process.env.HAMMERDAY_PORT_OFFSET ??= "10000";
 
-const filesIn = (...folders) =>
-  folders
-    .map((folder) => path.join("test", folder))
-    .filter((folder) => fs.existsSync(path.join(ROOT, folder)))
-    .flatMap((folder) =>
+const matchesFilters = (file) =>
+  command.args.length === 0 ||
+  command.args.some((filter) => file.includes(filter));
+
+/** Lists the selected `*.test.js` files in the given subdirectories of `test/`. */
+const listTestFiles = (...suiteNames) =>
+  suiteNames
+    .flatMap((suiteName) =>
       fs
-        .readdirSync(path.join(ROOT, folder))
-        .map((name) => path.join(folder, name)),
+        .readdirSync(path.join(ROOT, "test"), { recursive: true })
+        .filter((file) => path.dirname(file) === suiteName),
     )
-    .filter((file) => file.endsWith(".test.js"))
-    .filter(
-      (file) =>
-        command.args.length === 0 ||
-        command.args.some((word) => file.includes(word)),
-    );
+    .map((file) => path.join("test", file))
+    .filter((file) => file.endsWith(".test.js") && matchesFilters(file));
 
 runCommand(async (onExit) => {
-  const codes = [];
-  const runNode = async (flags, files) => {
+  const exitCodes = [];
+  const runTestFiles = async (nodeArgs, files) => {
     if (files.length === 0) return;
-    const child = spawn(process.execPath, [...flags, ...files], {
+    const child = spawn(process.execPath, [...nodeArgs, ...files], {
       cwd: ROOT,
       stdio: "inherit",
     });
     onExit(() => child.kill());
-    codes.push((await once(child, "exit"))[0]);
+    const [exitCode] = await once(child, "exit");
+    exitCodes.push(exitCode);
   };
-  const NODE_TEST = ["--test", "--test-reporter=spec"];
 
-  await runNode(NODE_TEST, filesIn("unit", "release"));
+  await runTestFiles(NODE_TEST_ARGS, listTestFiles("unit"));
+  await runTestFiles(JEST_ARGS, listTestFiles("native"));
+  await runTestFiles(
+    [...NODE_TEST_ARGS, "--test-concurrency=1"],
+    listTestFiles("release"),
+  );
 
-  const served = filesIn("rules", "server", "operator", "faults", "browser");
-  if (served.length > 0 && !command.opts().attach) await startEmulators(onExit);
-  // These share one clock, so they take turns.
-  await runNode([...NODE_TEST, "--test-concurrency=1"], served);
+  const emulatorTestFiles = listTestFiles(
+    "rules",
+    "server",
+    "operator",
+    "faults",
+    "browser",
+  );
+  if (listTestFiles("browser").length > 0) {
+    if (options.build) await exportWebBuild();
+    await serveWebBuild(onExit);
+  }
+  if (emulatorTestFiles.length > 0 && !options.attach)
+    await startEmulators(onExit);
+  // These files share the dev clock, so they run serially.
+  await runTestFiles(
+    [...NODE_TEST_ARGS, "--test-concurrency=1"],
+    emulatorTestFiles,
+  );
 
-  if (codes.length === 0) throw new Error("No test file matches.");
-  return codes.every((code) => code === 0) ? 0 : 1;
+  if (exitCodes.length === 0)
+    throw new Error(
+      `No test file path contains any of: ${command.args.join(", ")}`,
+    );
+  return exitCodes.every((exitCode) => exitCode === 0) ? 0 : 1;
 });

@@ -2,7 +2,7 @@ import fs from "node:fs";
 import { setTimeout as sleep } from "node:timers/promises";
 import { Command, Option } from "commander";
 import { connect } from "../../functions/platform/context.js";
-import { call } from "../emulators/call.js";
+import { callFunction } from "../emulators/call.js";
 import {
   EXPO_CLI,
   EXPO_ENV,
@@ -62,7 +62,7 @@ const warmCallables = (functions) =>
     Object.keys(functions)
       .filter((name) => functions[name].__endpoint.callableTrigger)
       .filter((name) => !LEFT_COLD.includes(name))
-      .map((name) => call(name)),
+      .map((name) => callFunction(name)),
   );
 
 const startApp = async (onExit) => {

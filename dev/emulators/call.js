@@ -5,7 +5,7 @@ import { HOST, ports } from "./environment.js";
  * Calls a callable over Firebase's protocol, as `user` (`{ idToken }`) or as a guest.
  * A refusal is thrown with its `details` and their `reason`.
  */
-export const call = async (
+export const callFunction = async (
   name,
   data = {},
   { user, port = ports().functions } = {},

@@ -3,9 +3,10 @@ import { test } from "node:test";
 import { FieldValue } from "firebase-admin/firestore";
 import { DAY_MS } from "../../functions/auction/windows.js";
 import { addLot, addLots, openAuction } from "../support/auctions.js";
-import { call, db, read } from "../support/server.js";
+import { callFunction, db, readByPath } from "../support/server.js";
 
-const find = async (lotNumber) => (await call("findLot", { lotNumber })).lot;
+const find = async (lotNumber) =>
+  (await callFunction("findLot", { lotNumber })).lot;
 
 const setState = (id, state) =>
   db
@@ -18,7 +19,7 @@ test("a guest finds a lot however its number is typed or stored", async () => {
     { lotNumber: "GV4300" },
     { lotNumber: "Hd10a" },
   ]);
-  assert.deepEqual(await find("4412"), await read(`lots/${plain}`));
+  assert.deepEqual(await find("4412"), await readByPath(`lots/${plain}`));
   for (const [typed, id] of [
     ["#4412", plain],
     ["lot 4412", plain],

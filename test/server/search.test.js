@@ -6,27 +6,27 @@ import { DAY_MS } from "../../functions/auction/windows.js";
 import {
   LISTING,
   addLots,
-  bid,
+  placeBid,
   closeAuction,
   openAuction,
 } from "../support/auctions.js";
 import { plainSearch } from "../support/plainSearch.js";
 import {
-  call,
+  callFunction,
   db,
-  eventually,
-  read,
+  waitUntil,
+  readByPath,
   readWhere,
   setClock,
 } from "../support/server.js";
 import { addBidder } from "../support/users.js";
 
-const search = (query) => call("searchLots", query);
+const search = (query) => callFunction("searchLots", query);
 
 const idsOf = (lots) => lots.map(({ id }) => id);
 
 const expectLots = (query, ids) =>
-  eventually(async () => {
+  waitUntil(async () => {
     const reply = await search(query);
     assert.deepEqual(idsOf(reply.lots), ids);
     return reply;
@@ -44,7 +44,7 @@ test("a guest pages through a catalogue in order", async () => {
   const auction = await openAuction();
   const ids = await addLots(auction, generateListings(230));
 
-  const first = await eventually(async () => {
+  const first = await waitUntil(async () => {
     const reply = await search();
     assert.equal(reply.total, 230);
     return reply;
@@ -74,8 +74,8 @@ test("search follows a bid, an edit, a withdrawal and the close", async () => {
   const [kept, pulled] = await addLots(auction, [{ reservePrice: 76543 }, {}]);
   await expectLots({ text: "jd 8320" }, [kept, pulled]);
 
-  await bid(await addBidder(), kept, 54321);
-  await bid(await addBidder(), kept, 4000);
+  await placeBid(await addBidder(), kept, 54321);
+  await placeBid(await addBidder(), kept, 4000);
   const { lots } = await expectLots({ filters: { price: { min: 4050 } } }, [
     kept,
   ]);
@@ -108,9 +108,9 @@ test("an upcoming lot from the back office is found without its optional fields"
     endAt: Timestamp.fromMillis(auction.endAt + 7 * DAY_MS),
   });
 
-  await eventually(async () =>
+  await waitUntil(async () =>
     assert.deepEqual((await search({ text: "tractor", sort: "model" })).lots, [
-      await read(`lots/${id}`),
+      await readByPath(`lots/${id}`),
     ]),
   );
   await expectLots({ filters: { hours: { max: 100 } } }, []);

@@ -4,7 +4,7 @@ import { setTimeout as sleep } from "node:timers/promises";
 import { Query, Timestamp } from "firebase-admin/firestore";
 import { CATCH_UP_MS, followLots } from "../../functions/search/followLots.js";
 import { addLot, addLots, openAuction } from "../support/auctions.js";
-import { db, eventually } from "../support/server.js";
+import { db, waitUntil } from "../support/server.js";
 
 /** A follower, with every version of a lot that it has read. */
 const follow = () => {
@@ -31,7 +31,7 @@ test("a write that waited for a lock, and so is older than the last read, is not
   await db
     .doc(`lots/${id}`)
     .update({ currentPrice: 1050, updatedAt: Timestamp.fromMillis(arrivedAt) });
-  await eventually(async () => {
+  await waitUntil(async () => {
     await catchUp();
     assert.equal(versionsOf(id).at(-1).currentPrice, 1050);
   });

@@ -6,16 +6,16 @@ import { similarSales } from "../../functions/comparables/similarSales.js";
 import {
   LISTING,
   addLot,
-  bid,
+  placeBid,
   closeAuction,
   openAuction,
 } from "../support/auctions.js";
 import { countReads } from "../support/countReads.js";
 import { addPastSales } from "../support/pastSales.js";
-import { call, db, read } from "../support/server.js";
+import { callFunction, db, readByPath } from "../support/server.js";
 import { addBidder } from "../support/users.js";
 
-const similarTo = (lotId) => call("similarSales", { lotId });
+const similarTo = (lotId) => callFunction("similarSales", { lotId });
 
 /** A lot in a category of its own, and `sell`, which adds sales of its likes some weeks back. */
 const setUp = async () => {
@@ -70,12 +70,12 @@ test("a guest sees what the same model sold for, in the lot's currency alone", a
 test("only a lot that sold counts, and never for itself", async () => {
   const { auction, category, lotId } = await setUp();
   const unsold = await addLot(auction, { category });
-  await bid(await addBidder(), lotId, 5000);
+  await placeBid(await addBidder(), lotId, 5000);
   assert.equal((await similarTo(unsold)).count, 0);
 
   await closeAuction(auction);
   const { sales, median } = await similarTo(unsold);
-  assert.deepEqual(sales, [await read(`lots/${lotId}`)]);
+  assert.deepEqual(sales, [await readByPath(`lots/${lotId}`)]);
   assert.equal(median, null);
   assert.equal((await similarTo(lotId)).count, 0);
 });

@@ -11,7 +11,7 @@ import {
   newLotRecords,
 } from "../../functions/catalogue/records.js";
 import { setRecordGroups } from "../../functions/platform/batches.js";
-import { call, db, setClock } from "./server.js";
+import { callFunction, db, setClock } from "./server.js";
 
 export const LISTING = {
   dealerId: "sample-dealer",
@@ -67,8 +67,8 @@ export const addLot = async (auction, fields) =>
   (await addLots(auction, [fields]))[0];
 
 /** Places a max bid, or with `type` another kind. */
-export const bid = (user, lotId, amount, { port, ...fields } = {}) =>
-  call(
+export const placeBid = (user, lotId, amount, { port, ...fields } = {}) =>
+  callFunction(
     "placeBid",
     { lotId, type: "max", amount, requestId: crypto.randomUUID(), ...fields },
     { user, port },

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { signIn } from "../../dev/emulators/call.js";
-import { auth, call, db } from "./server.js";
+import { auth, callFunction, db } from "./server.js";
 
 export const PASSWORD = "test-password";
 
@@ -18,21 +18,21 @@ export const CARD = {
   securityCode: "123",
 };
 
-export const newEmail = () => `sample-${randomUUID()}@example.com`;
+export const createEmail = () => `sample-${randomUUID()}@example.com`;
 
 /** A login that has not completed its registration. */
 export const addLogin = () =>
-  signIn({ email: newEmail(), password: PASSWORD }, { signUp: true });
+  signIn({ email: createEmail(), password: PASSWORD }, { signUp: true });
 
 /** A registered bidder, `{ id, email, idToken }`, verified unless told otherwise. */
 export const addBidder = async ({ verified = true, port, ...profile } = {}) => {
   const user = await addLogin();
-  await call(
+  await callFunction(
     "completeRegistration",
     { ...PROFILE, ...profile, acceptedTerms: true },
     { user, port },
   );
-  if (verified) await call("verifyBidder", CARD, { user, port });
+  if (verified) await callFunction("verifyBidder", CARD, { user, port });
   return signIn({ email: user.email, password: PASSWORD });
 };
 
