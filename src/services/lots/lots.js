@@ -1,0 +1,60 @@
+import { chunk } from "es-toolkit/array";
+import { doc } from "firebase/firestore";
+import { OPENED_LOTS_KEY, getLotKey } from "../cache/queryKeys.js";
+import { fetchDocuments } from "../firebase/documents.js";
+import { buildLotsByIdQuery } from "../firebase/queries.js";
+
+const MAX_OPENED_LOTS = 100;
+
+/** Firestore's limit on the values of an `in` filter. */
+const MAX_IDS_PER_QUERY = 30;
+
+export const getLotSubscription = (lotId) => ({
+  queryKey: getLotKey(lotId),
+  // `lotId` can come from a deep link, where a slash would address a different path.
+  getSource: (db) => doc(db, "lots", lotId.replaceAll("/", "-")),
+});
+
+/** Returns the copy with the later `updatedAt`, or `cachedLot` on a tie. Either may be undefined. */
+export const getNewerLot = (cachedLot, fetchedLot) => {
+  if (!cachedLot || !fetchedLot) return fetchedLot ?? cachedLot;
+  return fetchedLot.updatedAt > cachedLot.updatedAt ? fetchedLot : cachedLot;
+};
+
+export const cacheLot = ({ queryClient }, lot) =>
+  queryClient.setQueryData(getLotKey(lot.id), (cachedLot) =>
+    getNewerLot(cachedLot, lot),
+  );
+
+/** Adds `lotId` to the recently opened lots, which are persisted for offline use. */
+export const recordOpenedLot = ({ queryClient }, lotId) => {
+  queryClient.setQueryData(OPENED_LOTS_KEY, (entries = []) =>
+    [{ lotId }, ...entries.filter((entry) => entry.lotId !== lotId)].slice(
+      0,
+      MAX_OPENED_LOTS,
+    ),
+  );
+};
+
+/** Fetches `lotIds` into the cache. Never rejects: a lot that fails keeps its cached copy. */
+export const refreshLots = (services, lotIds) =>
+  Promise.allSettled(
+    chunk(lotIds, MAX_IDS_PER_QUERY).map(async (ids) => {
+      const lots = await fetchDocuments(
+        buildLotsByIdQuery(services.db, { ids }),
+      );
+      for (const lot of lots) cacheLot(services, lot);
+    }),
+  );
+
+/** Fetches those of `lotIds` that are not cached, so that the whole list is available offline. */
+export const prefetchLots = (services, lotIds) =>
+  refreshLots(
+    services,
+    lotIds.filter(
+      (lotId) => !services.queryClient.getQueryData(getLotKey(lotId)),
+    ),
+  );
+
+export const findLot = async ({ callFunction }, lotNumber) =>
+  (await callFunction("findLot", { lotNumber })).lot;
