@@ -1,0 +1,8 @@
+import { useEffect } from "react";
+import { AccessibilityInfo } from "react-native";
+
+/** Announces `message` to the screen reader whenever it changes to a non-empty value. */
+export const useAnnouncement = (message) =>
+  useEffect(() => {
+    if (message) AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
