@@ -1,0 +1,66 @@
+import { View } from "react-native";
+import { lotTitle } from "../../../functions/auction/lots.js";
+import { takesBids } from "../../../functions/auction/windows.js";
+import { layout } from "../../constants/theme.js";
+import { useBidSheet } from "../../hooks/useBidSheet.js";
+import { useLot } from "../../hooks/useLot.js";
+import { useLotPhase } from "../../hooks/useServerTime.js";
+import { Sheet } from "../common/Sheet.js";
+import { StaleBanner } from "../common/StaleBanner.js";
+import { Text } from "../common/Text.js";
+import { Countdown } from "../lots/Countdown.js";
+import { Thumbnail } from "../media/Photo.js";
+import { AmountStep } from "./AmountStep.js";
+import { ConfirmStep } from "./ConfirmStep.js";
+import { ResolvingStep, ResultStep } from "./ResultStep.js";
+
+const LotHeader = ({ lot }) => {
+  const phase = useLotPhase(lot);
+  return (
+    <>
+      <Thumbnail lot={lot} />
+      <View style={layout.fill}>
+        <Text variant="eyebrow">
+          Lot {lot.lotNumber}
+          {takesBids(phase) && (
+            <>
+              {" · ends in "}
+              <Countdown endTime={lot.endAt} />
+            </>
+          )}
+        </Text>
+        <Text variant="heading" numberOfLines={2}>
+          {lotTitle(lot)}
+        </Text>
+      </View>
+    </>
+  );
+};
+
+const CurrentStep = ({ lot, sheet }) => {
+  const stage = sheet.submission?.stage;
+  if (!lot || stage === "resolving") return <ResolvingStep />;
+  if (stage === "completed") return <ResultStep lot={lot} sheet={sheet} />;
+  if (sheet.draftBid) return <ConfirmStep lot={lot} sheet={sheet} />;
+  return <AmountStep lot={lot} sheet={sheet} />;
+};
+
+const OpenBidSheet = ({ sheet }) => {
+  const { data: lot } = useLot(sheet.lotId);
+  return (
+    <Sheet
+      title="Your bid"
+      header={lot && <LotHeader lot={lot} />}
+      onClose={sheet.closeSheet}
+    >
+      <StaleBanner />
+      <CurrentStep lot={lot} sheet={sheet} />
+    </Sheet>
+  );
+};
+
+/** The app-wide Bid Sheet. Its steps are amount, confirm and result. */
+export const BidSheet = () => {
+  const sheet = useBidSheet();
+  return sheet.isOpen ? <OpenBidSheet key={sheet.lotId} sheet={sheet} /> : null;
+};

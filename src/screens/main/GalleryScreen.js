@@ -1,0 +1,19 @@
+import { Screen } from "../../components/common/Screen.js";
+import { LotFallback } from "../../components/lots/LotFallback.js";
+import { ZoomGallery } from "../../components/media/ZoomGallery.js";
+import { useLot } from "../../hooks/useLot.js";
+
+export const GalleryScreen = ({ route, navigation }) => {
+  const query = useLot(route.params.lotId);
+  return query.data ? (
+    <ZoomGallery
+      lot={query.data}
+      initialIndex={Number(route.params.index ?? 0)}
+      onClose={() => navigation.goBack()}
+    />
+  ) : (
+    <Screen title="Photos">
+      <LotFallback query={query} />
+    </Screen>
+  );
+};
