@@ -1,0 +1,10 @@
+const path = require("node:path");
+const { getDefaultConfig } = require("expo/metro-config");
+const production = require("../metro.config.cjs");
+
+const config = getDefaultConfig(__dirname);
+config.watchFolders = [path.dirname(__dirname)];
+config.transformer.getTransformOptions =
+  production.transformer.getTransformOptions;
+
+module.exports = config;
