@@ -20,16 +20,17 @@ service cloud.firestore {
       return isUser(userId) && !(exists(accountPath()) && isDeleted(get(accountPath()).data));
     }
 
-    // Likewise, the role claim outlives an unlinking.
-    function worksFor(dealerId) {
+    // The role claim stays in the token after an unlink, so the user document must agree.
+    function isDealerUser(dealerId) {
       return request.auth != null
         && request.auth.token.get('role', null) == 'dealer'
+        && get(accountPath()).data.role == 'dealer'
         && get(accountPath()).data.dealerId == dealerId
         && !isDeleted(get(accountPath()).data);
     }
 
     function isPartyTo(deal) {
-      return isActiveUser(deal.bidderId) || worksFor(deal.dealerId);
+      return isActiveUser(deal.bidderId) || isDealerUser(deal.dealerId);
     }
 
     function changesOnly(fields) {
