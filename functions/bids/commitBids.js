@@ -1,46 +1,57 @@
-import { uniq, uniqBy } from "es-toolkit";
-import { readDocument } from "../platform/documents.js";
+import { differenceBy, retry, uniqBy } from "es-toolkit";
+import { GrpcStatus } from "firebase-admin/firestore";
+import { BID_DEADLINE_MS } from "../auction/windows.js";
 import { decideBids } from "./decideBids.js";
 import { ledgerPath, ledgerRecord } from "./ledger.js";
-
-/** With the SDK's back-off, enough attempts to go on until the bid deadline. */
-const MAX_ATTEMPTS = 9;
+import { readBidState } from "./readBidState.js";
 
 /**
- * Resolves bids on one lot in a transaction that locks it: one read, then one commit.
- * Returns each bid's ledger entry, which for a repeated request is the first one's.
+ * The SDK's retries keep the transaction's lock priority, but their back-off grows without a
+ * usable cap. Starting over after three attempts keeps each delay at about two seconds or less.
  */
-export const commitBids = ({ db, clock }, lotId, bids) => {
-  const requests = uniqBy(bids, ledgerPath);
-  const userIds = uniq(bids.map(({ userId }) => userId));
-  const paths = [
-    `lots/${lotId}`,
-    `lotSecrets/${lotId}`,
-    ...userIds.map((userId) => `users/${userId}`),
-    ...requests.map(ledgerPath),
-  ];
+const MAX_ATTEMPTS = 3;
 
-  const resolve = async (transaction) => {
-    const [lot, secret, ...rest] = (
-      await transaction.getAll(...paths.map((path) => db.doc(path)))
-    ).map(readDocument);
-    const users = new Map(userIds.map((id, index) => [id, rest[index]]));
-    const stored = rest.slice(userIds.length);
+/** Decides `bids` and stages their writes in `transaction`. Returns each bid's ledger entry. */
+const stageBids = async ({ db, clock }, transaction, lotId, bids) => {
+  const uniqueBids = uniqBy(bids, ledgerPath);
+  const { storedEntries, ...state } = await readBidState(
+    db,
+    transaction,
+    lotId,
+    uniqueBids,
+  );
+  const { entries, records } = decideBids(
+    { ...state, now: clock.now() },
+    differenceBy(uniqueBids, storedEntries, ledgerPath),
+  );
+  for (const { path, data } of entries.map(ledgerRecord)) {
+    transaction.create(db.doc(path), data);
+  }
+  for (const { path, data } of records) {
+    transaction.set(db.doc(path), data, { merge: true });
+  }
 
-    const { entries, records } = decideBids(
-      { lot, secret, users, now: clock.now() },
-      requests.filter((_, index) => !stored[index]),
+  const entriesByPath = new Map(
+    [...storedEntries, ...entries].map((entry) => [ledgerPath(entry), entry]),
+  );
+  return bids.map((bid) => entriesByPath.get(ledgerPath(bid)));
+};
+
+/**
+ * Resolves bids on one lot in a transaction that locks it. Each attempt calls `getBids()`, so a
+ * retry also carries the bids that arrived during its back-off. Lock contention is retried
+ * until the newest bid's deadline. Returns each bid's ledger entry; a repeated request gets the
+ * entry of the original.
+ */
+export const commitBids = (context, lotId, getBids) => {
+  const { db, clock } = context;
+  const runTransaction = () =>
+    db.runTransaction(
+      (transaction) => stageBids(context, transaction, lotId, getBids()),
+      { maxAttempts: MAX_ATTEMPTS },
     );
-    for (const { path, data } of entries.map(ledgerRecord)) {
-      transaction.create(db.doc(path), data);
-    }
-    for (const { path, data } of records) {
-      transaction.set(db.doc(path), data, { merge: true });
-    }
-
-    const answered = [...stored.filter(Boolean), ...entries];
-    const ledger = new Map(answered.map((entry) => [ledgerPath(entry), entry]));
-    return bids.map((bid) => ledger.get(ledgerPath(bid)));
-  };
-  return db.runTransaction(resolve, { maxAttempts: MAX_ATTEMPTS });
+  const shouldRetry = (error) =>
+    error.code === GrpcStatus.ABORTED &&
+    clock.now() < getBids().at(-1).arrivedAt + BID_DEADLINE_MS;
+  return retry(runTransaction, { shouldRetry });
 };

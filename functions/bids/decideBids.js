@@ -13,11 +13,12 @@ import {
   secretRecord,
 } from "./records.js";
 
-/** A timely bid can find its lot settled only if it was held up, whatever our clock says. */
-const isOverdue = (lot, { arrivedAt }, now) =>
-  arrivedAt < lot.endAt &&
-  (now - arrivedAt >= BID_DEADLINE_MS ||
-    ["sold", "unsold"].includes(lot.state));
+/** Whether a bid that arrived before `endAt` has since missed its deadline or the lot's settlement. */
+const isOverdue = (lot, { arrivedAt }, now) => {
+  if (arrivedAt >= lot.endAt) return false;
+  const isSettled = now >= lot.endAt && ["sold", "unsold"].includes(lot.state);
+  return isSettled || now - arrivedAt >= BID_DEADLINE_MS;
+};
 
 /** Why a bid never reaches the auction's rules, or null. */
 const gateRefusal = ({ lot, secret, users, now }, bid) => {

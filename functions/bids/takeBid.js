@@ -2,9 +2,9 @@ import * as logger from "firebase-functions/logger";
 import { RateLimiterMemory } from "rate-limiter-flexible";
 import { refusal } from "../auction/bidRefusals.js";
 import { BID_DEADLINE_MS } from "../auction/windows.js";
+import { createBatchQueue } from "./batchQueue.js";
 import { commitBids } from "./commitBids.js";
 import { refuseUnlessAnswered } from "./ledger.js";
-import { createLines } from "./line.js";
 
 /** For each user on each instance. */
 export const BIDS_PER_MINUTE = 300;
@@ -20,29 +20,32 @@ const untilDeadline = (work) =>
   });
 
 /**
- * Returns `takeBid(bid)`, which resolves with the bid's ledger entry. Bids for one lot wait in
- * line, and each transaction resolves all that are waiting. `too-many` and `busy` go through the
- * ledger too, so a bid that counted is never called a failure, and a refused one never counts.
+ * Returns `takeBid(bid)`, which resolves with the bid's ledger entry. Bids are queued by lot, and
+ * each transaction resolves all that are queued. `too-many` and `busy` go through the ledger too,
+ * so a committed bid is never reported as a failure, and a refused one never commits.
  */
 export const createBidTaker = (context) => {
-  const rate = new RateLimiterMemory({ points: BIDS_PER_MINUTE, duration: 60 });
-  const joinLine = createLines(
-    (lotId, bids) => commitBids(context, lotId, bids),
+  const rateLimiter = new RateLimiterMemory({
+    points: BIDS_PER_MINUTE,
+    duration: 60,
+  });
+  const enqueue = createBatchQueue(
+    (lotId, getBids) => commitBids(context, lotId, getBids),
     BIDS_PER_COMMIT,
   );
-  const refuse = (bid, reason) =>
+  const refuseBid = (bid, reason) =>
     refuseUnlessAnswered(context.db, bid, refusal(reason));
 
-  const waitInLine = async (bid) => {
-    const entry = await untilDeadline(joinLine(bid.lotId, bid)).catch((error) =>
-      logger.error(`A bid on lot ${bid.lotId} could not commit`, error),
+  const enqueueBid = async (bid) => {
+    const entry = await untilDeadline(enqueue(bid.lotId, bid)).catch((error) =>
+      logger.error(`Bid transaction failed for lots/${bid.lotId}`, error),
     );
-    return entry ?? refuse(bid, "busy");
+    return entry ?? refuseBid(bid, "busy");
   };
 
   return (bid) =>
-    rate.consume(bid.userId).then(
-      () => waitInLine(bid),
-      () => refuse(bid, "too-many"),
+    rateLimiter.consume(bid.userId).then(
+      () => enqueueBid(bid),
+      () => refuseBid(bid, "too-many"),
     );
 };

@@ -14,6 +14,14 @@ const CODES = {
   busy: "aborted",
 };
 
+/** Every instance loads all the functions' modules, which leaves too little of the default 256 MiB. */
+const DEFAULT_OPTIONS = {
+  cpu: 1,
+  memory: "512MiB",
+  concurrency: 80,
+  timeoutSeconds: 60,
+};
+
 /** A "no" whose message is fit to show and whose `reason` is a stable word. */
 export class Refusal extends HttpsError {
   constructor({ reason, message, ...details }) {
@@ -58,7 +66,7 @@ const limitRate = ({ calls, seconds, message }) => {
  * - `input`: a zod schema for the request's data
  * - `signedOut`: the message that refuses a guest; without it, guests may call
  * - `rate`: `{ calls, seconds, message }`, for each user on each instance
- * - the rest are Cloud Functions' own options
+ * - the rest are Cloud Functions' own options, which override `DEFAULT_OPTIONS`
  */
 export const callable = (
   { clock },
@@ -66,7 +74,7 @@ export const callable = (
   handle,
 ) => {
   const checkRate = rate && limitRate(rate);
-  return onCall(options, async ({ auth, data }) => {
+  return onCall({ ...DEFAULT_OPTIONS, ...options }, async ({ auth, data }) => {
     const arrivedAt = clock.now();
     try {
       if (signedOut && !auth)

@@ -4,7 +4,7 @@ import { outcomeOf, reserveStatusOf } from "../auction/outcome.js";
 import { auctionStateAt, isFinal, lotStateIn } from "../auction/windows.js";
 import { readDocument } from "../platform/documents.js";
 import { lotsOutOfStep, openLotsChanged } from "./queries.js";
-import { forEachPart, revise } from "./revise.js";
+import { mapQueryChunks, revise } from "./revise.js";
 import { saleRecords } from "./sales.js";
 
 /** A write's `updatedAt` can be a little older than its commit. */
@@ -64,7 +64,7 @@ const catchUp = ({ db, clock }, snapshots) =>
 
 /** Opens the windows and settles the lots that are due by `now`. */
 export const advanceLots = (context, now) =>
-  forEachPart(lotsOutOfStep(context.db, { now }), (snapshots) =>
+  mapQueryChunks(lotsOutOfStep(context.db, { now }), (snapshots) =>
     catchUp(context, snapshots),
   );
 
@@ -72,7 +72,7 @@ export const advanceLots = (context, now) =>
 export const followChangedLots = async (context) => {
   const progress = context.db.doc("schedule/changedLots");
   const since = readDocument(await progress.get())?.since ?? 0;
-  const [readAt] = await forEachPart(
+  const [readAt] = await mapQueryChunks(
     openLotsChanged(context.db, { since }),
     async (snapshots) => {
       await catchUp(context, snapshots);

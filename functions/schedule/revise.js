@@ -16,13 +16,16 @@ async function* partsOf(query) {
 }
 
 /**
- * Hands `work` a query's snapshots, a commit's worth at a time, with one page in memory.
- * A part that fails does not stop the others.
+ * Calls `processChunk` with the snapshots of `query`, one commit's worth at a time, and returns
+ * its results. Holds one page in memory. A failed chunk does not stop the others.
  */
-export const forEachPart = (query, work) =>
-  pMap(partsOf(query), work, {
+export const mapQueryChunks = (query, processChunk) =>
+  pMap(partsOf(query), processChunk, {
     concurrency: COMMITS_AT_ONCE,
     stopOnError: false,
+  }).catch((error) => {
+    // p-map's AggregateError has an empty message, and the scheduler logs only the message.
+    throw error instanceof AggregateError ? error.errors[0] : error;
   });
 
 /**

@@ -4,7 +4,7 @@ import { alertRecord } from "../alerts/records.js";
 import { lotTitle } from "../auction/lots.js";
 import { readDocument } from "../platform/documents.js";
 import { maxBidsOn, watchesOn, withdrawnLots } from "./queries.js";
-import { forEachPart, revise } from "./revise.js";
+import { mapQueryChunks, revise } from "./revise.js";
 
 /** Every step can be repeated, and the lot is marked last, so a run that is cut off resumes. */
 const voidBidsOn = async ({ db, clock }, lot) => {
@@ -30,13 +30,13 @@ const voidBidsOn = async ({ db, clock }, lot) => {
     updatedAt: Timestamp.fromMillis(now),
   };
 
-  await forEachPart(maxBidsOn(db, { lotId: lot.id }), async (snapshots) => {
+  await mapQueryChunks(maxBidsOn(db, { lotId: lot.id }), async (snapshots) => {
     await revise(db, snapshots, (maxBids) =>
       maxBids.map(({ status }) => (status === "void" ? null : { changes })),
     );
     await tell(snapshots, " Your bid is void, and you owe nothing.");
   });
-  await forEachPart(watchesOn(db, { lotId: lot.id }), (part) => tell(part));
+  await mapQueryChunks(watchesOn(db, { lotId: lot.id }), (part) => tell(part));
   await db.doc(`lots/${lot.id}`).update({
     bidsVoidedAt: Timestamp.fromMillis(now),
     updatedAt: FieldValue.serverTimestamp(),
@@ -48,8 +48,11 @@ const voidBidsOn = async ({ db, clock }, lot) => {
  * because a trigger cannot pick a field: it would run for every bid and every change of state.
  */
 export const finishWithdrawals = (context, endingFrom) =>
-  forEachPart(withdrawnLots(context.db, { endingFrom }), async (snapshots) => {
-    for (const lot of snapshots.map(readDocument)) {
-      if (!lot.bidsVoidedAt) await voidBidsOn(context, lot);
-    }
-  });
+  mapQueryChunks(
+    withdrawnLots(context.db, { endingFrom }),
+    async (snapshots) => {
+      for (const lot of snapshots.map(readDocument)) {
+        if (!lot.bidsVoidedAt) await voidBidsOn(context, lot);
+      }
+    },
+  );
