@@ -1,5 +1,5 @@
 import { FieldValue, Timestamp } from "firebase-admin/firestore";
-import { mapValues } from "es-toolkit";
+import { mapValues } from "es-toolkit/object";
 import { openingState } from "../auction/applyBid.js";
 import { closeDate } from "../auction/calendar.js";
 import { lotStateIn, windowsOf } from "../auction/windows.js";
@@ -33,15 +33,13 @@ export const newLotRecords = (
 ) => {
   const id = lotIdOf(auction, listing.lotNumber);
   const secret = { reservePrice };
-  const lot = {
-    ...listing,
-    ...openingState(listing, secret),
+  const lot = Object.assign(listing, openingState(listing, secret), {
     photoKey: photos?.[0] ?? null,
     auctionId: auction.id,
     endAt: Timestamp.fromMillis(auction.endAt),
     state: lotStateIn(auction.state),
     updatedAt: FieldValue.serverTimestamp(),
-  };
+  });
   return [
     { path: `lots/${id}`, data: lot },
     { path: `lotSecrets/${id}`, data: secret },

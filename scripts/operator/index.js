@@ -1,14 +1,17 @@
 import fs from "node:fs";
 import { Command } from "commander";
+import { camelCase } from "es-toolkit/string";
 
 const program = new Command("npm run operator --")
   .description("Runs a week's auction. The manual is docs/operator.md.")
   .showHelpAfterError("Add --help to see how to use this command.");
 
-// Every file in commands/ exports one commander `command`.
+// Every file in commands/ exports one commander `command`. For a quick start, the file that is
+// named after the command being run is the only one loaded.
 const folder = new URL("commands/", import.meta.url);
-for (const file of fs.readdirSync(folder)) {
-  if (!file.endsWith(".js")) continue;
+const files = fs.readdirSync(folder).filter((file) => file.endsWith(".js"));
+const named = `${camelCase(process.argv[2] ?? "")}.js`;
+for (const file of files.includes(named) ? [named] : files) {
   const { command } = await import(new URL(file, folder));
   program.addCommand(command.copyInheritedSettings(program));
 }

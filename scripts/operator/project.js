@@ -1,5 +1,6 @@
 import { withTimeout } from "es-toolkit/promise";
-import { connect } from "../../functions/platform/context.js";
+import { initializeApp } from "firebase-admin/app";
+import { getFirestore } from "firebase-admin/firestore";
 
 const PROJECT_SETTINGS = [
   "GCLOUD_PROJECT",
@@ -10,16 +11,23 @@ const PROJECT_SETTINGS = [
 const PATIENCE_MS = 10_000;
 const ADVICE = 'See "Settings" in docs/operator.md.';
 
-/** `{ db, auth }` of the project that the environment names, once Firestore has answered. */
+/** `{ db }` of the project that the environment names, once Firestore has answered. */
 export const openProject = async () => {
   if (!PROJECT_SETTINGS.some((name) => process.env[name])) {
     throw new Error(`Set GCLOUD_PROJECT to the project's id. ${ADVICE}`);
   }
   try {
-    const project = connect();
-    await withTimeout(() => project.db.doc("auctions/any").get(), PATIENCE_MS);
-    return project;
+    const db = getFirestore(initializeApp());
+    await withTimeout(() => db.doc("auctions/any").get(), PATIENCE_MS);
+    return { db };
   } catch (error) {
     throw new Error(`Cannot reach Firestore (${error.message}). ${ADVICE}`);
   }
+};
+
+/** `{ db, auth }`. Auth is slow to load, so only the commands about accounts ask for it. */
+export const openAccounts = async () => {
+  const { db } = await openProject();
+  const { getAuth } = await import("firebase-admin/auth");
+  return { db, auth: getAuth() };
 };

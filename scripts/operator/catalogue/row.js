@@ -88,5 +88,6 @@ export const readRow = (cells, { headers, columns, unknown }) => {
       message: `${quote(unitHeader)} says that it is in kilometres. Give it in miles.`,
     });
   }
-  return { values, problems };
+  // An object that grew key by key is stored as a hash table, several times the size of this copy.
+  return { values: Object.fromEntries(Object.entries(values)), problems };
 };

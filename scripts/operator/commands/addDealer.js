@@ -1,13 +1,11 @@
 import { Command, Option } from "commander";
+import { MAX_NAME_LENGTH } from "../../../functions/auction/forms.js";
+import { parsePhone } from "../../../functions/auction/phones.js";
 import { readDealerId } from "../options.js";
 import { openProject } from "../project.js";
 
-/** The fields that the options set. */
-const readFields = async ({ name, phone, messaging }) => {
-  // Loaded here, so that no other command waits for the phone and form libraries.
-  const { MAX_NAME_LENGTH } =
-    await import("../../../functions/auction/forms.js");
-  const { parsePhone } = await import("../../../functions/auction/phones.js");
+/** Validates the given options and returns the dealer fields that they set. */
+const parseDealerFields = ({ name, phone, messaging }) => {
   const fields = {};
   if (name !== undefined) {
     fields.name = name.trim().replace(/\s+/g, " ");
@@ -60,7 +58,7 @@ export const command = new Command("add-dealer")
     ).choices(["on", "off"]),
   )
   .action(async (id, options) => {
-    const fields = await readFields(options);
+    const fields = parseDealerFields(options);
     const { db } = await openProject();
     const { dealer, isNew } = await saveDealer(db, id, fields);
     console.log(

@@ -1,7 +1,7 @@
 import { Command } from "commander";
 import { requireAccount, requireDealer } from "../lookUps.js";
 import { dealerOption, emailArgument } from "../options.js";
-import { openProject } from "../project.js";
+import { openAccounts } from "../project.js";
 import { setDealerOf } from "../roles.js";
 
 export const command = new Command("link-dealer")
@@ -12,7 +12,7 @@ export const command = new Command("link-dealer")
   .addArgument(emailArgument())
   .addOption(dealerOption())
   .action(async (email, options) => {
-    const project = await openProject();
+    const project = await openAccounts();
     const dealer = await requireDealer(project.db, options.dealer);
     const { login, user } = await requireAccount(project, email);
     await setDealerOf(project, login, dealer.id);

@@ -2,7 +2,7 @@ import { Command } from "commander";
 import { FieldValue } from "firebase-admin/firestore";
 import { requireAccount } from "../lookUps.js";
 import { emailArgument } from "../options.js";
-import { openProject } from "../project.js";
+import { openAccounts } from "../project.js";
 
 export const command = new Command("suspend-bidder")
   .summary("stop an account from bidding, or let it bid again")
@@ -12,7 +12,7 @@ export const command = new Command("suspend-bidder")
   .addArgument(emailArgument())
   .option("--lift", "end the suspension")
   .action(async (email, { lift = false }) => {
-    const project = await openProject();
+    const project = await openAccounts();
     const { login, user } = await requireAccount(project, email);
     if (lift || !user.suspendedAt) {
       const suspendedAt = lift ? null : FieldValue.serverTimestamp();

@@ -1,7 +1,7 @@
 import { Command } from "commander";
 import { requireAccount } from "../lookUps.js";
 import { emailArgument } from "../options.js";
-import { openProject } from "../project.js";
+import { openAccounts } from "../project.js";
 import { setDealerOf } from "../roles.js";
 
 export const command = new Command("unlink-dealer")
@@ -11,7 +11,7 @@ export const command = new Command("unlink-dealer")
   )
   .addArgument(emailArgument())
   .action(async (email) => {
-    const project = await openProject();
+    const project = await openAccounts();
     const { login, user } = await requireAccount(project, email);
     await setDealerOf(project, login, null);
     console.log(

@@ -30,13 +30,10 @@ export const describeChange = ({ from, to }) =>
   `from ${show(from)} to ${show(to)}`;
 
 const changesOf = (values, { lot, secret, media }) => {
-  const stored = {
-    ...lot,
-    ...lot.specs,
-    ...galleryOf(media),
+  const stored = Object.assign({}, lot, lot.specs, galleryOf(media), {
     lotNumber: values.lotNumber,
     reservePrice: secret?.reservePrice,
-  };
+  });
   return COLUMNS.filter(
     ({ field }) => field in values && !same(values[field], stored[field]),
   ).map(({ field, name }) => ({
