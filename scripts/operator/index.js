@@ -8,11 +8,13 @@ const program = new Command("npm run operator --")
 
 // Every file in commands/ exports one commander `command`. For a quick start, the file that is
 // named after the command being run is the only one loaded.
-const folder = new URL("commands/", import.meta.url);
-const files = fs.readdirSync(folder).filter((file) => file.endsWith(".js"));
-const named = `${camelCase(process.argv[2] ?? "")}.js`;
-for (const file of files.includes(named) ? [named] : files) {
-  const { command } = await import(new URL(file, folder));
+const commandsDirectory = new URL("commands/", import.meta.url);
+const files = fs
+  .readdirSync(commandsDirectory)
+  .filter((file) => file.endsWith(".js"));
+const requestedFile = `${camelCase(process.argv[2] ?? "")}.js`;
+for (const file of files.includes(requestedFile) ? [requestedFile] : files) {
+  const { command } = await import(new URL(file, commandsDirectory));
   program.addCommand(command.copyInheritedSettings(program));
 }
 

@@ -8,7 +8,7 @@ const PROJECT_SETTINGS = [
   "GOOGLE_APPLICATION_CREDENTIALS",
   "FIREBASE_CONFIG",
 ];
-const PATIENCE_MS = 10_000;
+const CONNECTION_TIMEOUT_MS = 10_000;
 const ADVICE = 'See "Settings" in docs/operator.md.';
 
 /** `{ db }` of the project that the environment names, once Firestore has answered. */
@@ -18,7 +18,10 @@ export const openProject = async () => {
   }
   try {
     const db = getFirestore(initializeApp());
-    await withTimeout(() => db.doc("auctions/any").get(), PATIENCE_MS);
+    await withTimeout(
+      () => db.doc("auctions/any").get(),
+      CONNECTION_TIMEOUT_MS,
+    );
     return { db };
   } catch (error) {
     throw new Error(`Cannot reach Firestore (${error.message}). ${ADVICE}`);

@@ -5,10 +5,10 @@ import { CatalogueError } from "./problems.js";
 import { readRow } from "./row.js";
 import { parseSheet, readText } from "./sheet.js";
 
-/** Why a row above the header cannot be passed over as a title, or null. */
-const titleProblem = (cells, layout, hasMileage) => {
+/** Returns why the `cells` of a row above the header cannot be skipped as a title, or null. */
+const findTitleProblem = (cells, layout, hasMileage) => {
   const { values } = readRow(cells, layout);
-  if (values.lotNumber && values.startingPrice) {
+  if (values.currency && values.startingPrice) {
     return "this lot is above the header row. Move the header to the top.";
   }
   return hasMileage && cells.some((cell) => KILOMETRES.test(cell))
@@ -29,7 +29,7 @@ export const parseCatalogue = (text) => {
 
   for (const { row, cells } of rows) {
     // Sheets that were pasted together repeat their header.
-    if (cells.every((cell, place) => cell === header.cells[place])) continue;
+    if (cells.every((cell, index) => cell === header.cells[index])) continue;
 
     const { values, problems: found } = readRow(cells, layout);
     const { lotNumber } = values;
@@ -47,7 +47,7 @@ export const parseCatalogue = (text) => {
 
   const hasMileage = entries.some(({ values }) => values.mileage);
   for (const { row, cells } of titles) {
-    const message = titleProblem(cells, layout, hasMileage);
+    const message = findTitleProblem(cells, layout, hasMileage);
     if (message) problems.push({ row, message });
   }
 

@@ -1,7 +1,10 @@
 import fs from "node:fs";
 import { CsvError, parse } from "csv-parse/sync";
 import { maxBy } from "es-toolkit/array";
-import { formatNumber } from "../../../functions/auction/money.js";
+import {
+  CURRENCY_SIGNS,
+  formatNumber,
+} from "../../../functions/auction/money.js";
 import { columnHeaded } from "./columns.js";
 import { CatalogueError } from "./problems.js";
 
@@ -57,6 +60,19 @@ const refuseRow = (row, message) => new CatalogueError([{ row, message }]);
 
 const UNCLOSED = 'a cell opens with a quote (") that is never closed.';
 
+/**
+ * Whether `cell` contains rows that an unclosed quote merged, up to the next inch mark. Unlike a
+ * multi-line description, merged rows have a currency code between two delimiters.
+ */
+const containsMergedRows = (cell, delimiter, columnCount) => {
+  if (!/[\r\n]/.test(cell)) return false;
+  const parts = cell.replace(/[\r\n]+/g, delimiter).split(delimiter);
+  return (
+    parts.length >= columnCount &&
+    parts.some((part) => part.trim().toUpperCase() in CURRENCY_SIGNS)
+  );
+};
+
 /** The rows that hold anything. A spreadsheet may save a million empty ones after them. */
 const parseRows = (text, delimiter) => {
   let filled = 0;
@@ -102,22 +118,25 @@ export const parseSheet = (text) => {
       `The file ${header ? "has no header row" : "is empty"}. It must be saved as "CSV UTF-8", with columns such as "lot number" and "starting price": see docs/catalogue.md.`,
     );
   }
-  const width = header.cells.length;
+  const columnCount = header.cells.length;
 
-  // A stray opening quote runs on to the next inch mark, and takes the rows between with it.
-  const holdsRows = (cell) =>
-    /^".*[\r\n]/.test(cell) && cell.split(delimiter).length >= width;
-  const merged = rows.find(({ cells }) => cells.some(holdsRows));
-  if (merged) throw refuseRow(merged.row, UNCLOSED);
+  const mergedRow = rows.find(({ cells }) =>
+    cells.some((cell) => containsMergedRows(cell, delimiter, columnCount)),
+  );
+  if (mergedRow) throw refuseRow(mergedRow.row, UNCLOSED);
 
   const last = rows.at(-1);
   if (
-    last.cells.length < width &&
+    last.cells.length < columnCount &&
     !/[\r\n]/.test(text.slice(text.trimEnd().length))
   ) {
     throw refuseRow(last.row, "the file ends in the middle of this row.");
   }
 
-  const place = rows.indexOf(header);
-  return { titles: rows.slice(0, place), header, rows: rows.slice(place + 1) };
+  const headerIndex = rows.indexOf(header);
+  return {
+    titles: rows.slice(0, headerIndex),
+    header,
+    rows: rows.slice(headerIndex + 1),
+  };
 };

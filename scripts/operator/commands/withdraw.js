@@ -6,7 +6,7 @@ import { requireAuction, requireLot } from "../lookUps.js";
 import { closesOption } from "../options.js";
 import { openProject } from "../project.js";
 
-/** Returns what to tell the operator. The server's trigger voids the bids and sends the alerts. */
+/** Returns the message to print. The server's scheduled job voids the bids and sends the alerts. */
 const withdrawLot = (db, lotId) =>
   db.runTransaction(async (transaction) => {
     const snapshot = await transaction.get(db.doc(`lots/${lotId}`));
