@@ -65,7 +65,7 @@ const sendMessages = async (server, { id: lotId, messages = [] }) => {
   }
 };
 
-const watchLots = async ({ db, clock }, lots, endAt) => {
+const watchLots = async ({ db, clock }, lots) => {
   if ((await db.doc(`users/${BIDDER.id}`).get()).get("deletedAt")) return;
   await Promise.all(
     lots.map(({ id: lotId }) =>
@@ -73,7 +73,6 @@ const watchLots = async ({ db, clock }, lots, endAt) => {
         userId: BIDDER.id,
         lotId,
         createdAt: Timestamp.fromMillis(clock.now()),
-        endAt: Timestamp.fromMillis(endAt),
       }),
     ),
   );
@@ -117,7 +116,6 @@ export const playWeek = async (server, week, { now, inUse }) => {
   await watchLots(
     server,
     lots.filter(({ watched }) => watched),
-    endAt,
   );
 
   if (now < endAt) return;
