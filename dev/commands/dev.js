@@ -3,19 +3,16 @@ import { setTimeout as sleep } from "node:timers/promises";
 import { Command, Option } from "commander";
 import { connect } from "../../functions/platform/context.js";
 import { callFunction } from "../emulators/call.js";
-import {
-  EXPO_CLI,
-  EXPO_ENV,
-  HOST,
-  devPath,
-  ports,
-} from "../emulators/environment.js";
+import { EXPO_CLI, EXPO_ENV, HOST, ports } from "../emulators/environment.js";
 import {
   requireEmulators,
   requireFreePort,
 } from "../emulators/prerequisites.js";
 import { runCommand, startProcess } from "../emulators/processes.js";
-import { startEmulators } from "../emulators/startEmulators.js";
+import {
+  getSavedDataDirectory,
+  startEmulators,
+} from "../emulators/startEmulators.js";
 import { loadSamples } from "../samples/loadSamples.js";
 import { LOGINS, PASSWORD } from "../samples/people.js";
 import { restoreClock } from "../server/clock.js";
@@ -23,7 +20,7 @@ import { createDevFunctions } from "../server/devFunctions.js";
 import { READY } from "../settings.js";
 
 const TICK_MS = 3000;
-const PATIENCE_MS = 10_000;
+const SHUTDOWN_TIMEOUT_MS = 10_000;
 
 /** A warm callable holds a process, so those that are seldom called start on demand. */
 const LEFT_COLD = [
@@ -52,7 +49,10 @@ const untilExit = (onExit, work) => {
   const working = work(exit.signal);
   onExit(() => {
     exit.abort();
-    return Promise.race([Promise.allSettled([working]), sleep(PATIENCE_MS)]);
+    return Promise.race([
+      Promise.allSettled([working]),
+      sleep(SHUTDOWN_TIMEOUT_MS),
+    ]);
   });
   return working;
 };
@@ -120,16 +120,15 @@ const serve = async (signal) => {
 };
 
 runCommand(async (onExit) => {
-  // Each port offset has its own data, so runs that are side by side never save over each other.
-  const dataFolder = devPath(`data-${ports().firestore}`);
+  const dataDirectory = getSavedDataDirectory();
   if (options.app) await requireFreePort(ports().app, "app");
   await requireEmulators();
-  if (options.reset) fs.rmSync(dataFolder, { recursive: true, force: true });
+  if (options.reset) fs.rmSync(dataDirectory, { recursive: true, force: true });
 
   console.log("Starting the emulators…");
   const running = await Promise.all([
     startEmulators(onExit, {
-      dataFolder: options.empty ? undefined : dataFolder,
+      dataDirectory: options.empty ? undefined : dataDirectory,
       host: options.lan ? "0.0.0.0" : HOST,
       onLine: showErrors,
     }),
