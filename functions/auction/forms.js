@@ -8,13 +8,24 @@ import { readCountry, readRegion } from "./places.js";
 export const MAX_NAME_LENGTH = 80;
 export const MAX_MESSAGE_LENGTH = 2000;
 
-/** The bidding terms that a registration agrees to. */
-export const TERMS_VERSION = "2027-01";
+/** Every published version of the bidding terms, oldest first. Installed apps can show any of them. */
+const TERMS_VERSIONS = ["2027-01"];
 
-const required = (message) => z.string(message).trim().min(1, message);
+/** The version of the bidding terms that this build shows. */
+export const TERMS_VERSION = TERMS_VERSIONS.at(-1);
+
+/** Half of a truncated emoji. It has no UTF-8 encoding, so Firestore rejects the write. */
+const LONE_SURROGATE = /[\uD800-\uDFFF]/gu;
+
+const createTextSchema = (emptyMessage) =>
+  z
+    .string(emptyMessage)
+    .trim()
+    .overwrite((text) => text.replace(LONE_SURROGATE, "\uFFFD"))
+    .min(1, emptyMessage);
 
 const name = (message) =>
-  required(message).max(
+  createTextSchema(message).max(
     MAX_NAME_LENGTH,
     `Use at most ${MAX_NAME_LENGTH} characters`,
   );
@@ -58,21 +69,30 @@ const withProfile = (fields) =>
     })
     .transform((values) => ({ ...values, ...readPlace(values) }));
 
-const email = required("Enter your email")
+const email = createTextSchema("Enter your email")
   .toLowerCase()
   .pipe(z.email("Enter an email such as name@example.com"));
 
 const TERMS_PROBLEM = "Agree to the bidding terms to register";
 const acceptedTerms = z.boolean(TERMS_PROBLEM).refine(Boolean, TERMS_PROBLEM);
 
+// The app sends the parsed form, so this default carries the app's version to the server.
+const termsVersion = z
+  .enum(
+    TERMS_VERSIONS,
+    `termsVersion must be one of: ${TERMS_VERSIONS.join(", ")}`,
+  )
+  .default(TERMS_VERSION);
+
 export const profileSchema = withProfile({});
 
-export const registrationSchema = withProfile({ acceptedTerms });
+export const registrationSchema = withProfile({ acceptedTerms, termsVersion });
 
 export const newAccountSchema = withProfile({
   email,
   password: z.string().min(8, "Use at least 8 characters"),
   acceptedTerms,
+  termsVersion,
 });
 
 export const passwordResetSchema = z.object({ email });
@@ -88,11 +108,15 @@ const cardField = (message, check) =>
     .trim()
     .refine((text) => check(text).isValid, message);
 
+/** Without this option, card-validator skips the checksum of every number that starts with 62. */
+const validateCardNumber = (text) =>
+  cardValidator.number(text, { luhnValidateUnionPay: true });
+
 const SECURITY_CODE_PROBLEM = "Enter the security code from the card";
 
 export const cardSchema = z
   .object({
-    cardNumber: cardField("Check the card number", cardValidator.number),
+    cardNumber: cardField("Check the card number", validateCardNumber),
     expiry: cardField(
       "Enter a future expiry as MM/YY",
       cardValidator.expirationDate,
@@ -108,7 +132,7 @@ export const cardSchema = z
     { path: ["securityCode"], message: SECURITY_CODE_PROBLEM },
   );
 
-export const messageBodySchema = required("Write a message").max(
+export const messageBodySchema = createTextSchema("Write a message").max(
   MAX_MESSAGE_LENGTH,
   "A message holds at most 2,000 characters",
 );
