@@ -3,7 +3,7 @@ import pMap from "p-map";
 import { standingOf } from "../auction/outcome.js";
 import { DAY_MS, HOUR_MS, isFinal } from "../auction/windows.js";
 import { readDocument } from "../platform/documents.js";
-import { anonymise, deleteMatches } from "./anonymise.js";
+import { anonymiseUser, deleteMatches } from "./anonymise.js";
 import {
   maxBidsClosingAfter,
   pushTokensOf,
@@ -30,8 +30,8 @@ const isStillNeeded = async (db, userId, now) => {
     .some((lot) => !isFinal(lot) || standingOf(lot, userId) === "won");
 };
 
-/** Takes a deleted account as far as it can go today. Safe to repeat. */
-const review = async ({ db, auth, clock }, snapshot) => {
+/** Deletes the Auth user, then anonymises `snapshot` or schedules its next review. Idempotent. */
+const advanceDeletion = async ({ db, auth, clock }, snapshot) => {
   const { id: userId, deletedAt } = readDocument(snapshot);
   await auth.deleteUser(userId).catch((error) => {
     if (error.code !== "auth/user-not-found") throw error;
@@ -47,7 +47,7 @@ const review = async ({ db, auth, clock }, snapshot) => {
       reviewAt: Timestamp.fromMillis(now + HOUR_MS),
     });
   } else {
-    await anonymise(db, userId);
+    await anonymiseUser(db, userId);
   }
 };
 
@@ -58,14 +58,14 @@ export const deleteAccount = async (context, userId) => {
     const now = Timestamp.fromMillis(context.clock.now());
     await ref.set({ deletedAt: now, reviewAt: now }, { merge: true });
   }
-  await review(context, await ref.get());
+  await advanceDeletion(context, await ref.get());
 };
 
 export const reviewDeletedAccounts = async (context) => {
   const due = await usersDueForReview(context.db, {
     now: context.clock.now(),
   }).get();
-  await pMap(due.docs, (user) => review(context, user), {
+  await pMap(due.docs, (user) => advanceDeletion(context, user), {
     concurrency: 4,
     stopOnError: false,
   });

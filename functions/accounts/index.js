@@ -9,17 +9,25 @@ const CARD_CHECK_RATE = {
   message: "Too many card checks. Try again in ten minutes",
 };
 
+/** Rate limits are counted per instance, so `maxInstances` also caps a user's total rate. */
+const RUNTIME_OPTIONS = { memory: "512MiB", maxInstances: 5 };
+
 export const createAccounts = (context) => ({
   functions: {
     completeRegistration: callable(
       context,
-      { signedOut: "Sign in to finish registering", input: registrationSchema },
+      {
+        ...RUNTIME_OPTIONS,
+        signedOut: "Sign in to finish registering",
+        input: registrationSchema,
+      },
       (request) => completeRegistration(context, request),
     ),
     // The schema is the whole check: the card goes no further than it.
     verifyBidder: callable(
       context,
       {
+        ...RUNTIME_OPTIONS,
         signedOut: "Sign in to verify your card",
         rate: CARD_CHECK_RATE,
         input: cardSchema,
@@ -28,7 +36,7 @@ export const createAccounts = (context) => ({
     ),
     deleteAccount: callable(
       context,
-      { signedOut: "Sign in to delete your account" },
+      { ...RUNTIME_OPTIONS, signedOut: "Sign in to delete your account" },
       ({ userId }) => deleteAccount(context, userId),
     ),
   },

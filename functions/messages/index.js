@@ -2,15 +2,21 @@ import * as z from "zod";
 import { messageBodySchema } from "../auction/forms.js";
 import { callable, idSchema } from "../platform/callable.js";
 import { markThreadRead } from "./markThreadRead.js";
-import { resolveMessage, sendMessage } from "./sendMessage.js";
+import { resolveMessage } from "./receipts.js";
+import { sendMessage } from "./sendMessage.js";
 
-const signedOut = "Sign in to use messages";
 const requestId = idSchema("requestId");
 
-const MESSAGE_RATE = {
-  calls: 120,
-  seconds: 60,
-  message: "Too many messages. Try again in a minute",
+/** Each callable counts its own `rate`, per user and instance. */
+const SHARED_OPTIONS = {
+  signedOut: "Sign in to use messages",
+  rate: {
+    calls: 120,
+    seconds: 60,
+    message: "Too many messages. Try again in a minute",
+  },
+  memory: "512MiB",
+  maxInstances: 10,
 };
 
 export const createMessages = (context) => ({
@@ -18,8 +24,9 @@ export const createMessages = (context) => ({
     sendMessage: callable(
       context,
       {
-        signedOut,
-        rate: MESSAGE_RATE,
+        ...SHARED_OPTIONS,
+        // A cold start could exceed the 5 s delivery deadline.
+        minInstances: 1,
         input: z.object({
           lotId: idSchema("lotId"),
           bidderId: idSchema("bidderId").nullish(),
@@ -31,12 +38,15 @@ export const createMessages = (context) => ({
     ),
     resolveMessage: callable(
       context,
-      { signedOut, input: z.object({ requestId }) },
+      { ...SHARED_OPTIONS, input: z.object({ requestId }) },
       (request) => resolveMessage(context, request),
     ),
     markThreadRead: callable(
       context,
-      { signedOut, input: z.object({ threadId: idSchema("threadId") }) },
+      {
+        ...SHARED_OPTIONS,
+        input: z.object({ threadId: idSchema("threadId") }),
+      },
       (request) => markThreadRead(context, request),
     ),
   },
