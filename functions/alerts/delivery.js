@@ -1,80 +1,111 @@
-import { retry } from "es-toolkit";
-import { FieldValue } from "firebase-admin/firestore";
+import { omit, retry, withTimeout } from "es-toolkit";
+import { FieldValue, GrpcStatus } from "firebase-admin/firestore";
 import { warn } from "firebase-functions/logger";
 import pMap from "p-map";
 import { pushTokensOf } from "../accounts/queries.js";
 import { readDocument } from "../platform/documents.js";
 import { undeliveredAlerts } from "./queries.js";
 
-/** How long one attempt has an alert to itself, and so how soon the next may start. */
-const ATTEMPT_MS = 45_000;
-const MAX_ATTEMPTS = 10;
-const QUICK_RETRIES = { retries: 2, delay: 500 };
+/** An attempt leases its alert for longer than its sends and their retries can take. */
+export const LEASE_MS = 45_000;
+export const MAX_ATTEMPTS = 10;
+const SEND_TIMEOUT_MS = 5_000;
+const SEND_RETRY_OPTIONS = { retries: 2, delay: 500 };
 
-/** The phones that should get an alert: none if the user turned its type off. */
-const phonesFor = async (db, { userId, type }) => {
+/** Bounds the retry job, so that a push outage cannot delay the next scheduled run. */
+const RETRY_JOB_BUDGET_MS = 20_000;
+
+/** The `code` of the error that `pushSender.send` throws for a permanently invalid token. */
+const INVALID_TOKEN_CODE = "invalid-token";
+
+/** Returns the user's push token snapshots, or none if the user is deleted or disabled `type`. */
+const readTargetTokens = async (db, { userId, type }) => {
   const tokens = await pushTokensOf(db, { userId }).get();
   if (tokens.empty) return [];
   const user = readDocument(await db.doc(`users/${userId}`).get());
-  return user?.deletedAt || user?.alertPrefs?.[type] === false
-    ? []
-    : tokens.docs.map(readDocument);
+  const isDisabled = user?.deletedAt || user?.alertPrefs?.[type] === false;
+  return isDisabled ? [] : tokens.docs;
 };
 
-/** Takes the next attempt at an alert. Null if it is done, or another run is at it. */
-const claim = (db, ref, now) =>
+/** Leases the alert and returns the new attempt, or null if it is finished or already leased. */
+const leaseAlert = (db, alertRef, now) =>
   db.runTransaction(async (transaction) => {
-    const alert = readDocument(await transaction.get(ref));
-    if (alert?.delivery !== "pending" || now < alert.attempt?.until)
-      return null;
+    const alert = readDocument(await transaction.get(alertRef));
+    if (alert?.delivery !== "pending") return null;
+    if (alert.attempt && now < alert.attempt.leaseExpiresAt) return null;
     const attempt = {
       number: (alert.attempt?.number ?? 0) + 1,
-      reached: alert.attempt?.reached ?? [],
-      until: now + ATTEMPT_MS,
+      completedTokenIds: alert.attempt?.completedTokenIds ?? [],
+      leaseExpiresAt: now + LEASE_MS,
     };
-    transaction.update(ref, { attempt });
+    transaction.update(alertRef, { attempt });
     return attempt;
   });
 
-/** Pushes an alert to each of its user's phones that has not had it. */
-export const deliverAlert = async ({ db, clock, pushSender }, snapshot) => {
-  const {
-    delivery,
-    attempt: lastAttempt,
-    readAt,
-    ...push
-  } = readDocument(snapshot);
-  const phones = pushSender ? await phonesFor(db, push) : [];
-  const finish = () =>
-    snapshot.ref.update({ delivery: "done", attempt: FieldValue.delete() });
-  if (phones.length === 0) return finish();
+/** Ignores a missing alert, because an account deletion can remove it during a delivery. */
+const updateAlert = (alertRef, fields) =>
+  alertRef.update(fields).catch((error) => {
+    if (error.code !== GrpcStatus.NOT_FOUND) throw error;
+  });
 
-  const attempt = await claim(db, snapshot.ref, clock.now());
-  if (!attempt) return;
+const finishDelivery = (alertRef, delivery) =>
+  updateAlert(alertRef, { delivery, attempt: FieldValue.delete() });
 
-  const isWaiting = ({ id }) => !attempt.reached.includes(id);
-  await pMap(phones.filter(isWaiting), ({ id, token, platform }) =>
-    retry(() => pushSender.send({ token, platform }, push), QUICK_RETRIES).then(
-      () => attempt.reached.push(id),
-      (error) =>
-        warn(
-          `Attempt ${attempt.number} at alert ${push.id} failed: ${error.message}`,
-        ),
-    ),
-  );
-  return phones.some(isWaiting) && attempt.number < MAX_ATTEMPTS
-    ? snapshot.ref.update({ attempt })
-    : finish();
+/** Sends `push` to one token. Deletes the token if `pushSender` reports it permanently invalid. */
+const sendPush = async (pushSender, tokenSnapshot, push) => {
+  const { token, platform } = tokenSnapshot.data();
+  try {
+    await withTimeout(
+      () => pushSender.send({ token, platform }, push),
+      SEND_TIMEOUT_MS,
+    );
+  } catch (error) {
+    if (error.code !== INVALID_TOKEN_CODE) throw error;
+    await tokenSnapshot.ref.delete();
+  }
 };
 
-/** Picks up alerts whose trigger failed or never ran. */
+/** Pushes the alert in `snapshot` to each of its user's tokens that has not received it. */
+export const deliverAlert = async ({ db, clock, pushSender }, snapshot) => {
+  const alertRef = snapshot.ref;
+  const push = omit(readDocument(snapshot), ["delivery", "attempt", "readAt"]);
+  const tokens = pushSender ? await readTargetTokens(db, push) : [];
+  if (tokens.length === 0) return finishDelivery(alertRef, "done");
+
+  const attempt = await leaseAlert(db, alertRef, clock.now());
+  if (!attempt) return;
+
+  const isPending = ({ id }) => !attempt.completedTokenIds.includes(id);
+  await pMap(tokens.filter(isPending), async (token) => {
+    try {
+      await retry(() => sendPush(pushSender, token, push), SEND_RETRY_OPTIONS);
+      attempt.completedTokenIds.push(token.id);
+    } catch (error) {
+      warn(
+        `Delivery attempt ${attempt.number} of alert ${push.id} failed: ${error.message}`,
+      );
+    }
+  });
+
+  if (!tokens.some(isPending)) return finishDelivery(alertRef, "done");
+  if (attempt.number >= MAX_ATTEMPTS) return finishDelivery(alertRef, "failed");
+  return updateAlert(alertRef, { attempt });
+};
+
+/** Delivers the alerts that are still pending `LEASE_MS` after their creation. */
 export const retryDeliveries = async (context) => {
-  const overdue = context.clock.now() - ATTEMPT_MS;
+  const { db, clock } = context;
+  const startTime = clock.now();
+  const { docs } = await undeliveredAlerts(db).get();
+  const overdueAlerts = docs.filter(
+    (alert) => alert.get("createdAt").toMillis() + LEASE_MS <= startTime,
+  );
   await pMap(
-    undeliveredAlerts(context.db).stream(),
-    (alert) =>
-      alert.get("createdAt").toMillis() <= overdue &&
-      deliverAlert(context, alert),
-    { concurrency: 20, stopOnError: false },
+    overdueAlerts,
+    async (alert) => {
+      if (clock.now() < startTime + RETRY_JOB_BUDGET_MS)
+        await deliverAlert(context, alert);
+    },
+    { concurrency: 50, stopOnError: false },
   );
 };

@@ -1,51 +1,52 @@
+import { groupBy } from "es-toolkit";
 import { lotTitle } from "../auction/lots.js";
 import { HOUR_MS, isFinal } from "../auction/windows.js";
 import { readDocument } from "../platform/documents.js";
 import { addAlerts } from "./addAlerts.js";
 import {
   auctionsEndingBetween,
-  lotsOfAuction,
-  maxBidsOfAuction,
+  buildAuctionLotsQuery,
+  buildAuctionMaxBidsQuery,
   watchesOfLotsBetween,
 } from "./queries.js";
 import { alertRecord } from "./records.js";
 
-const readOpenLots = async (db, auctionId) => {
-  const { docs } = await lotsOfAuction(db, { auctionId })
+const readOpenLotsById = async (db, auctionIds) => {
+  const { docs } = await buildAuctionLotsQuery(db, { auctionIds })
     .select("state", "lotNumber", "year", "manufacturer", "model", "category")
     .get();
-  const open = docs.map(readDocument).filter((lot) => !isFinal(lot));
-  return new Map(open.map((lot) => [lot.id, lot]));
+  const openLots = docs.map(readDocument).filter((lot) => !isFinal(lot));
+  return new Map(openLots.map((lot) => [lot.id, lot]));
 };
 
-/** For each user who bid on or watches an open lot of the auction: `{ lots, hasBid }`. */
-const readFollowers = async (db, auctionId) => {
-  const lots = await readOpenLots(db, auctionId);
-  const followers = new Map();
-  if (lots.size === 0) return followers;
+/** Maps each user who bid on or watches an open lot of `auctionIds` to `{ lots, hasBid }`. */
+const readRecipients = async (db, auctionIds) => {
+  const lotsById = await readOpenLotsById(db, auctionIds);
+  const recipients = new Map();
+  if (lotsById.size === 0) return recipients;
 
-  const follow = async (query, hasBid) => {
-    for await (const record of query.select("userId", "lotId").stream()) {
-      const { userId, lotId } = record.data();
-      if (!lots.has(lotId)) continue;
-      if (!followers.has(userId)) followers.set(userId, { lots: new Set() });
-      followers.get(userId).lots.add(lots.get(lotId));
-      followers.get(userId).hasBid ||= hasBid;
+  const addRecipients = async (query, { hasBid }) => {
+    for await (const snapshot of query.select("userId", "lotId").stream()) {
+      const { userId, lotId } = snapshot.data();
+      if (!lotsById.has(lotId)) continue;
+      if (!recipients.has(userId)) recipients.set(userId, { lots: new Set() });
+      recipients.get(userId).lots.add(lotsById.get(lotId));
+      recipients.get(userId).hasBid ||= hasBid;
     }
   };
-  // Imported lots' ids start with their auction's, so this range holds few other watches.
-  const ids = [...lots.keys()].sort();
+  // An imported lot's id has its auction's id as a prefix, so this range holds few other watches.
+  const lotIds = [...lotsById.keys()].sort();
+  const lotIdRange = { first: lotIds[0], last: lotIds.at(-1) };
   await Promise.all([
-    follow(maxBidsOfAuction(db, { auctionId }), true),
-    follow(
-      watchesOfLotsBetween(db, { first: ids[0], last: ids.at(-1) }),
-      false,
-    ),
+    addRecipients(buildAuctionMaxBidsQuery(db, { auctionIds }), {
+      hasBid: true,
+    }),
+    addRecipients(watchesOfLotsBetween(db, lotIdRange), { hasBid: false }),
   ]);
-  return followers;
+  return recipients;
 };
 
-const digestOf = ({ lots, hasBid }) => {
+export const buildDigest = ({ lots, hasBid }) => {
   const [lot] = lots;
   return lots.size === 1
     ? {
@@ -60,28 +61,37 @@ const digestOf = ({ lots, hasBid }) => {
       };
 };
 
-/** All lots end together, so an auction's last hour gives each follower one digest. */
+/** Stores one digest per recipient for `auctions`, which share an `endAt`. Idempotent. */
+const storeDigests = async (db, auctions, now) => {
+  const auctionIds = auctions.map(({ id }) => id);
+  const recipients = await readRecipients(db, auctionIds);
+  await addAlerts(
+    db,
+    Array.from(recipients, ([userId, recipient]) =>
+      alertRecord({
+        userId,
+        type: "endingSoon",
+        cause: auctions[0].endAt,
+        now,
+        ...buildDigest(recipient),
+      }),
+    ),
+  );
+  for (const auctionId of auctionIds)
+    await db.doc(`auctions/${auctionId}`).update({ endingSoonSent: true });
+};
+
+/** Alerts the bidders and watchers of the auctions that end within an hour. */
 export const sendEndingSoon = async ({ db, clock }) => {
   const now = clock.now();
-  const auctions = await auctionsEndingBetween(db, {
+  const { docs } = await auctionsEndingBetween(db, {
     from: now,
     to: now + HOUR_MS,
   }).get();
-  for (const auction of auctions.docs) {
-    if (auction.get("endingSoonSent")) continue;
-    const followers = await readFollowers(db, auction.id);
-    await addAlerts(
-      db,
-      Array.from(followers, ([userId, follower]) =>
-        alertRecord({
-          userId,
-          type: "endingSoon",
-          cause: auction.id,
-          now,
-          ...digestOf(follower),
-        }),
-      ),
-    );
-    await auction.ref.update({ endingSoonSent: true });
-  }
+  const auctionsByEnd = groupBy(
+    docs.map(readDocument).filter(({ endingSoonSent }) => !endingSoonSent),
+    ({ endAt }) => endAt,
+  );
+  for (const auctions of Object.values(auctionsByEnd))
+    await storeDigests(db, auctions, now);
 };

@@ -9,11 +9,11 @@ export const auctionsEndingBetween = (db, { from, to }) =>
     .where("endAt", ">", Timestamp.fromMillis(from))
     .where("endAt", "<=", Timestamp.fromMillis(to));
 
-export const lotsOfAuction = (db, { auctionId }) =>
-  db.collection("lots").where("auctionId", "==", auctionId);
+export const buildAuctionLotsQuery = (db, { auctionIds }) =>
+  db.collection("lots").where("auctionId", "in", auctionIds);
 
-export const maxBidsOfAuction = (db, { auctionId }) =>
-  db.collection("maxBids").where("auctionId", "==", auctionId);
+export const buildAuctionMaxBidsQuery = (db, { auctionIds }) =>
+  db.collection("maxBids").where("auctionId", "in", auctionIds);
 
 export const watchesOfLotsBetween = (db, { first, last }) =>
   db
