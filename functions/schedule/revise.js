@@ -4,8 +4,8 @@ import pMap from "p-map";
 import { readDocument } from "../platform/documents.js";
 
 const PAGE_SIZE = 5000;
-const DOCUMENTS_PER_COMMIT = 150;
-const COMMITS_AT_ONCE = 4;
+export const DOCUMENTS_PER_COMMIT = 150;
+export const COMMITS_AT_ONCE = 4;
 
 async function* partsOf(query) {
   for (let next = query; next;) {
