@@ -10,7 +10,7 @@ const CARD_CHECK_RATE = {
 };
 
 /** Rate limits are counted per instance, so `maxInstances` also caps a user's total rate. */
-const RUNTIME_OPTIONS = { memory: "512MiB", maxInstances: 5 };
+const RUNTIME_OPTIONS = { maxInstances: 5 };
 
 export const createAccounts = (context) => ({
   functions: {

@@ -15,7 +15,6 @@ const SHARED_OPTIONS = {
     seconds: 60,
     message: "Too many messages. Try again in a minute",
   },
-  memory: "512MiB",
   maxInstances: 10,
 };
 

@@ -1,3 +1,5 @@
+import { retryOnConflict } from "./conflicts.js";
+
 // A receipt makes a `requestId` idempotent. Its `threadId` is null if the request was cancelled.
 // A sent message has the same document id as its receipt.
 
@@ -6,9 +8,9 @@ export const getReceiptRef = (db, { userId, input }) =>
 
 /** Reports whether `requestId` was sent. If it was not, cancels it permanently. */
 export const resolveMessage = ({ db }, request) =>
-  db.runTransaction(async (transaction) => {
-    const receipt = await transaction.get(getReceiptRef(db, request));
-    if (!receipt.exists) transaction.create(receipt.ref, { threadId: null });
+  retryOnConflict(async () => {
+    const receipt = await getReceiptRef(db, request).get();
+    if (!receipt.exists) await receipt.ref.create({ threadId: null });
     const threadId = receipt.get("threadId");
     return threadId ? { status: "sent", threadId } : { status: "not-sent" };
   });

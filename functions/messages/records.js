@@ -8,29 +8,33 @@ const PREVIEW_LENGTH = 120;
 /** Counts code points, so that it never splits a surrogate pair. */
 const truncateText = (text, length) => [...text].slice(0, length).join("");
 
-const buildThreadRecord = (
-  { threadId, bidderId, sender, side, body, sentAt },
+export const buildThreadFields = (
+  { bidderId, sender, side, body, sentAt },
   { lot, dealer },
 ) => ({
-  path: `threads/${threadId}`,
-  data: {
-    lotId: lot.id,
-    bidderId,
-    dealerId: dealer.id,
-    dealerName: dealer.name,
-    ...(side === "bidder" && {
-      bidderName: `${sender.firstName} ${truncateText(sender.lastName, 1)}.`,
-    }),
-    lastMessage: truncateText(body, PREVIEW_LENGTH),
-    lastSide: side,
-    lastMessageAt: Timestamp.fromMillis(sentAt),
-    // Adding 0 initialises the sender's counter on a new thread.
-    [unreadField(side)]: FieldValue.increment(0),
-    [unreadField(otherSide(side))]: FieldValue.increment(1),
-  },
+  lotId: lot.id,
+  bidderId,
+  dealerId: dealer.id,
+  dealerName: dealer.name,
+  ...(side === "bidder" && {
+    bidderName: `${sender.firstName} ${truncateText(sender.lastName, 1)}.`,
+  }),
+  lastMessage: truncateText(body, PREVIEW_LENGTH),
+  lastSide: side,
+  lastMessageAt: Timestamp.fromMillis(sentAt),
+  // Adding 0 initialises the sender's counter on a new thread.
+  [unreadField(side)]: FieldValue.increment(0),
+  [unreadField(otherSide(side))]: FieldValue.increment(1),
 });
 
-const buildMessageRecord = ({ id, threadId, sender, side, body, sentAt }) => ({
+export const buildMessageRecord = ({
+  id,
+  threadId,
+  sender,
+  side,
+  body,
+  sentAt,
+}) => ({
   path: `threads/${threadId}/messages/${id}`,
   data: {
     threadId,
@@ -43,7 +47,7 @@ const buildMessageRecord = ({ id, threadId, sender, side, body, sentAt }) => ({
 });
 
 /** Alerts omit the body and the sender's name, because an unlinked dealer user keeps their alerts. */
-const buildAlertRecords = (
+export const buildAlertRecords = (
   { id, threadId, bidderId, side, sentAt },
   { lot, dealerUserIds },
 ) =>
@@ -60,10 +64,3 @@ const buildAlertRecords = (
       bidderId,
     }),
   );
-
-/** Returns the `{ path, data }` records that store `message`, each to be merged into its document. */
-export const buildSendRecords = (message, seller) => [
-  buildThreadRecord(message, seller),
-  buildMessageRecord(message),
-  ...buildAlertRecords(message, seller),
-];

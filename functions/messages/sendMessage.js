@@ -2,9 +2,14 @@ import { activeUser } from "../accounts/activeUser.js";
 import { sideOf, threadIdOf } from "../auction/threads.js";
 import { Refusal } from "../platform/callable.js";
 import { readDocument } from "../platform/documents.js";
+import { retryOnConflict, writeIfUnchanged } from "./conflicts.js";
 import { usersOfDealer } from "./queries.js";
 import { getReceiptRef } from "./receipts.js";
-import { buildSendRecords } from "./records.js";
+import {
+  buildAlertRecords,
+  buildMessageRecord,
+  buildThreadFields,
+} from "./records.js";
 import { createRefusal } from "./refusals.js";
 
 /** Reads `{ lot, dealer, dealerUserIds }` outside the transaction, so a message never locks a lot. */
@@ -51,44 +56,68 @@ const assertSameMessage = async (db, receipt, { threadId, body }) => {
   }
 };
 
-/** Adds a message to its thread, once for each `requestId`, and alerts the other side. */
-export const sendMessage = async ({ db, clock }, request) => {
+/** Checks `request` and stages its writes in `transaction`. Returns `{ threadId }`. */
+const stageMessage = async ({ db, clock }, transaction, request, seller) => {
   const { lotId, body } = request.input;
   const bidderId = request.input.bidderId ?? request.userId;
   const threadId = threadIdOf(lotId, bidderId);
   const receiptRef = getReceiptRef(db, request);
-  const seller = await readSeller(db, lotId);
 
-  await db.runTransaction(async (transaction) => {
-    // Reading both users here serialises the send with a deletion or an unlink.
-    const [senderSnapshot, ...snapshots] = await transaction.getAll(
-      db.doc(`users/${request.userId}`),
-      db.doc(`users/${bidderId}`),
-      db.doc(`threads/${threadId}`),
-      receiptRef,
-    );
-    const [bidder, thread, receipt] = snapshots.map(readDocument);
-    const sender = activeUser(senderSnapshot);
-    if (receipt) return assertSameMessage(db, receipt, { threadId, body });
-
-    const side = sideOf({ bidderId, dealerId: seller.lot.dealerId }, sender);
-    const reason = findRefusalReason({ sender, side, bidder, thread }, seller);
-    if (reason) throw createRefusal(reason);
-
-    // Clock skew between instances must not sort a reply before its question.
-    const sentAt = Math.max(clock.now(), (thread?.lastMessageAt ?? 0) + 1);
-    const message = {
-      id: receiptRef.id,
+  // Only the users are locked, which serialises the send with a deletion or an unlink.
+  const [[senderSnapshot, bidderSnapshot], [threadSnapshot, receiptSnapshot]] =
+    await Promise.all([
+      transaction.getAll(
+        db.doc(`users/${request.userId}`),
+        db.doc(`users/${bidderId}`),
+      ),
+      db.getAll(db.doc(`threads/${threadId}`), receiptRef),
+    ]);
+  const sender = activeUser(senderSnapshot);
+  if (receiptSnapshot.exists) {
+    await assertSameMessage(db, readDocument(receiptSnapshot), {
       threadId,
-      bidderId,
-      sender,
-      side,
       body,
-      sentAt,
-    };
-    transaction.create(receiptRef, { threadId });
-    for (const { path, data } of buildSendRecords(message, seller))
-      transaction.set(db.doc(path), data, { merge: true });
-  });
+    });
+    return { threadId };
+  }
+
+  const bidder = readDocument(bidderSnapshot);
+  const thread = readDocument(threadSnapshot);
+  const side = sideOf({ bidderId, dealerId: seller.lot.dealerId }, sender);
+  const reason = findRefusalReason({ sender, side, bidder, thread }, seller);
+  if (reason) throw createRefusal(reason);
+
+  // Clock skew between instances must not sort a reply before its question.
+  const sentAt = Math.max(clock.now(), (thread?.lastMessageAt ?? 0) + 1);
+  const message = {
+    id: receiptRef.id,
+    threadId,
+    bidderId,
+    sender,
+    side,
+    body,
+    sentAt,
+  };
+  writeIfUnchanged(
+    transaction,
+    threadSnapshot,
+    buildThreadFields(message, seller),
+  );
+  transaction.create(receiptRef, { threadId });
+  for (const { path, data } of [
+    buildMessageRecord(message),
+    ...buildAlertRecords(message, seller),
+  ])
+    transaction.create(db.doc(path), data);
   return { threadId };
+};
+
+/** Adds a message to its thread, once for each `requestId`, and alerts the other side. */
+export const sendMessage = async (context, request) => {
+  const seller = await readSeller(context.db, request.input.lotId);
+  return retryOnConflict(() =>
+    context.db.runTransaction((transaction) =>
+      stageMessage(context, transaction, request, seller),
+    ),
+  );
 };

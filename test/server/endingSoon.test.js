@@ -17,15 +17,13 @@ const addAuction = (auctionId, endAt) =>
 
 /** Adds a live lot whose id is also its lot number. */
 const addLot = (lotId, fields) =>
-  context.db
-    .doc(`lots/${lotId}`)
-    .set({
-      ...LISTING,
-      auctionId: AUCTION_ID,
-      lotNumber: lotId,
-      state: "live",
-      ...fields,
-    });
+  context.db.doc(`lots/${lotId}`).set({
+    ...LISTING,
+    auctionId: AUCTION_ID,
+    lotNumber: lotId,
+    state: "live",
+    ...fields,
+  });
 
 const addWatch = (userId, lotId) =>
   context.db.doc(`watches/${userId}_${lotId}`).set({ userId, lotId });

@@ -93,6 +93,26 @@ test("concurrent messages from both sides are all stored and counted", async () 
   );
 });
 
+test("the unread counter matches the messages after concurrent sends and read marks", async () => {
+  const { bidder, dealerUser, lotId, threadId } =
+    await addConversationParties(auction);
+  await sendMessage(bidder, { lotId, port });
+  await Promise.all(
+    range(5).flatMap(() => [
+      sendMessage(bidder, { lotId, port }),
+      callFunction("markThreadRead", { threadId }, { user: dealerUser, port }),
+    ]),
+  );
+
+  const messages = await readMessages(threadId);
+  const { dealerUnread } = await readByPath(`threads/${threadId}`);
+  assert.equal(messages.length, 6);
+  assert.equal(
+    dealerUnread,
+    messages.filter(({ readAt }) => readAt === null).length,
+  );
+});
+
 test("resolveMessage reports a sent request with its thread", async () => {
   const { bidder, lotId, threadId } = await addConversationParties(auction);
   await sendMessage(bidder, { lotId, requestId, port });
