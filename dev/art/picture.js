@@ -5,7 +5,7 @@ import { DIGGERS } from "./machines/diggers.js";
 import { FARM_MACHINES } from "./machines/farmMachines.js";
 import { SITE_MACHINES } from "./machines/siteMachines.js";
 import { TRUCKS } from "./machines/trucks.js";
-import { backdrop } from "./settings.js";
+import { drawBackdrop } from "./settings.js";
 import { disc, group, moved } from "./shapes.js";
 
 const MACHINES = {
@@ -54,7 +54,7 @@ export const picture = ({
     ${blur("distance", 1.8)}${blur("shadow", "14 5")}${finishesFor(paint).join("")}
     ${moved(
       `${CAMERAS[view]} translate(0 ${HORIZON}) scale(1 -1)`,
-      backdrop(createRandom(seed), setting, travelled),
+      drawBackdrop(createRandom(seed), setting, travelled),
       group(
         `filter="url(#shadow)"`,
         disc("#00000070", 400, STANDS_AT + 3, width * scale * 0.52, 14),

@@ -1,4 +1,13 @@
-import { box, disc, gradient, moved, repeat, rod, shape } from "./shapes.js";
+import {
+  box,
+  disc,
+  gradient,
+  group,
+  moved,
+  repeat,
+  rod,
+  shape,
+} from "./shapes.js";
 
 // Backdrops, with y pointing up from the horizon. They run on to the right for a video to pan.
 
@@ -158,17 +167,21 @@ const SETTINGS = {
   }),
 };
 
-/** A setting under a sky, after the camera has `travelled` to the right. */
-export const backdrop = (random, setting, travelled) => {
+/**
+ * Returns the SVG fragments of `setting`, panned right by `travelled`. Only the far layer is
+ * blurred, because blurring the sky or ground makes the image's edges translucent.
+ */
+export const drawBackdrop = (random, setting, travelled) => {
   const { colours, far, near } = SETTINGS[setting](random);
   return [
     gradient("sky", random.pick(SKIES)),
     gradient("ground", colours),
-    `<g filter="url(#distance)">`,
     band("sky", -4, 420),
-    moved(`translate(${-travelled / 8} 0)`, clouds(random), far),
-    band("ground", -260, 260),
+    group(
+      `filter="url(#distance)"`,
+      moved(`translate(${-travelled / 8} 0)`, clouds(random), far),
+    ),
+    `<rect y="-260" width="800" height="260" fill="url(#ground)"/>`,
     moved(`translate(${-travelled} 0)`, near),
-    "</g>",
   ];
 };

@@ -61,12 +61,20 @@ test("year, manufacturer and model are each null in a few listings", () => {
   }
 });
 
+const MEDIA_DIRECTORY = path.join(ROOT, "dev/public/media");
+const mediaFiles = fs
+  .readdirSync(MEDIA_DIRECTORY, { recursive: true })
+  .filter((file) => path.extname(file));
+
 test("the media keys in use are exactly the files in dev/public/media", () => {
-  const files = fs
-    .readdirSync(path.join(ROOT, "dev/public/media"), { recursive: true })
-    .filter((file) => path.extname(file));
   assert.deepEqual(
     listDistinctValues(({ photos, videos }) => [...photos, ...videos]),
-    files.sort(),
+    mediaFiles.toSorted(),
   );
+});
+
+test("no media file is empty", () => {
+  for (const file of mediaFiles) {
+    assert.ok(fs.statSync(path.join(MEDIA_DIRECTORY, file)).size > 0, file);
+  }
 });
