@@ -32,6 +32,7 @@ const getPlugins = (env) => [
         "Hammerday uses your location to show how far away each lot is. It is never stored.",
       locationAlwaysAndWhenInUsePermission: false,
       locationAlwaysPermission: false,
+      motionUsagePermission: false,
     },
   ],
   [

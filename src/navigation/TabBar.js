@@ -55,7 +55,10 @@ export const TabBar = ({ state, navigation }) => {
   };
 
   return (
-    <View style={[styles.container, { bottom: Math.max(bottom, space.md) }]}>
+    <View
+      style={[styles.container, { paddingBottom: Math.max(bottom, space.md) }]}
+    >
+      <View style={styles.backdrop} />
       <View role="tablist" style={styles.bar}>
         {state.routes.map((route, index) => (
           <Tab
@@ -72,12 +75,25 @@ export const TabBar = ({ state, navigation }) => {
 
 const styles = StyleSheet.create({
   container: {
-    ...layout.column,
     position: "absolute",
+    left: 0,
+    right: 0,
+    bottom: 0,
     paddingHorizontal: space.md,
+    pointerEvents: "box-none",
+  },
+  // Hides content that scrolls into the gap below the bar.
+  backdrop: {
+    position: "absolute",
+    left: 0,
+    right: 0,
+    bottom: 0,
+    top: size.tabBar / 2,
+    backgroundColor: colors.background,
   },
   bar: {
     ...cardStyle,
+    ...layout.column,
     flexDirection: "row",
     height: size.tabBar,
     borderRadius: radius.xl,

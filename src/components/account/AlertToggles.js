@@ -32,6 +32,7 @@ const AlertToggle = ({ alertType }) => {
         hitSlop={space.md}
         trackColor={TRACK_COLORS}
         thumbColor={colors.surface}
+        activeThumbColor={colors.surface}
         onValueChange={setEnabled}
       />
     </View>

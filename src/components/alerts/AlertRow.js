@@ -1,7 +1,6 @@
 import { ALERT_DISPLAY } from "../../constants/labels.js";
 import { useOpenAlert } from "../../hooks/useAlerts.js";
 import { useLocale } from "../../hooks/useLocale.js";
-import { CountBadge } from "../common/CountBadge.js";
 import { LinkRow } from "../common/LinkRow.js";
 
 export const AlertRow = ({ alert }) => {
@@ -16,8 +15,7 @@ export const AlertRow = ({ alert }) => {
       eyebrow={formatTimestamp(alert.createdAt)}
       title={alert.title}
       note={alert.body}
-      label={`${alert.readAt ? "" : "New: "}${alert.title}. ${alert.body}`}
-      trailing={!alert.readAt && <CountBadge count="New" />}
+      badge={!alert.readAt && "New"}
       onPress={() => openAlert(alert)}
     />
   );

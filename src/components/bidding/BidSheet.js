@@ -1,7 +1,12 @@
 import { View } from "react-native";
+import {
+  bidderRefusal,
+  phaseRefusal,
+} from "../../../functions/auction/bidRefusals.js";
 import { lotTitle } from "../../../functions/auction/lots.js";
 import { takesBids } from "../../../functions/auction/windows.js";
 import { layout } from "../../constants/theme.js";
+import { useSession } from "../../contexts/SessionContext.js";
 import { useBidSheet } from "../../hooks/useBidSheet.js";
 import { useLot } from "../../hooks/useLot.js";
 import { useLotPhase } from "../../hooks/useServerTime.js";
@@ -12,6 +17,7 @@ import { Countdown } from "../lots/Countdown.js";
 import { Thumbnail } from "../media/Photo.js";
 import { AmountStep } from "./AmountStep.js";
 import { ConfirmStep } from "./ConfirmStep.js";
+import { RefusalStep } from "./RefusalStep.js";
 import { ResolvingStep, ResultStep } from "./ResultStep.js";
 
 const LotHeader = ({ lot }) => {
@@ -37,12 +43,32 @@ const LotHeader = ({ lot }) => {
   );
 };
 
+const BidEntry = ({ lot, sheet }) => {
+  const { profile } = useSession();
+  const phase = useLotPhase(lot);
+  const accountRefusal = bidderRefusal(profile, lot);
+  // The confirm step ignores `phase`, because only the server's clock decides whether a bid is late.
+  if (sheet.draftBid && !accountRefusal)
+    return <ConfirmStep lot={lot} sheet={sheet} />;
+
+  const refusal = phaseRefusal(phase) ?? accountRefusal;
+  if (refusal)
+    return (
+      <RefusalStep
+        lot={lot}
+        phase={phase}
+        refusal={refusal}
+        onDone={sheet.closeSheet}
+      />
+    );
+  return <AmountStep lot={lot} sheet={sheet} />;
+};
+
 const CurrentStep = ({ lot, sheet }) => {
   const stage = sheet.submission?.stage;
   if (!lot || stage === "resolving") return <ResolvingStep />;
   if (stage === "completed") return <ResultStep lot={lot} sheet={sheet} />;
-  if (sheet.draftBid) return <ConfirmStep lot={lot} sheet={sheet} />;
-  return <AmountStep lot={lot} sheet={sheet} />;
+  return <BidEntry lot={lot} sheet={sheet} />;
 };
 
 const OpenBidSheet = ({ sheet }) => {

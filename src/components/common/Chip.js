@@ -45,6 +45,7 @@ export const Chip = ({
 export const ChipRow = ({ children }) => (
   <ScrollView
     horizontal
+    testID="chip-row"
     showsHorizontalScrollIndicator={false}
     keyboardShouldPersistTaps="handled"
     style={styles.row}

@@ -20,7 +20,7 @@ const styles = StyleSheet.create({
     ...layout.center,
     minWidth: size.badge,
     minHeight: size.badge,
-    paddingHorizontal: space.xs,
+    paddingHorizontal: space.sm,
     borderRadius: radius.round,
     backgroundColor: colors.red,
   },

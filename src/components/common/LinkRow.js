@@ -2,11 +2,12 @@ import { StyleSheet, View } from "react-native";
 import { layout, size, space } from "../../constants/theme.js";
 import { joinWithCommas } from "../../utils/format.js";
 import { cardStyle } from "./Card.js";
+import { CountBadge } from "./CountBadge.js";
 import { Icon, IconCircle } from "./Icon.js";
 import { Text } from "./Text.js";
 import { Touchable } from "./Touchable.js";
 
-/** A pressable list row. `leading` replaces the `icon`, and `trailing` replaces the chevron. */
+/** A pressable list row. `leading` replaces the `icon`, and `badge` or `trailing` replaces the chevron. */
 export const LinkRow = ({
   icon,
   tone,
@@ -15,11 +16,12 @@ export const LinkRow = ({
   title,
   variant = "heading",
   note,
+  badge,
   trailing,
   ...props
 }) => (
   <Touchable
-    label={joinWithCommas(eyebrow, title, note)}
+    label={joinWithCommas(eyebrow, title, note, badge)}
     style={styles.row}
     {...props}
   >
@@ -33,7 +35,11 @@ export const LinkRow = ({
         </Text>
       ) : null}
     </View>
-    {trailing || <Icon name="chevron-forward" />}
+    {badge ? (
+      <CountBadge count={badge} />
+    ) : (
+      trailing || <Icon name="chevron-forward" />
+    )}
   </Touchable>
 );
 

@@ -13,6 +13,8 @@ import { useAnnouncement } from "../../hooks/useAnnouncement.js";
 import { Text } from "../common/Text.js";
 import { Touchable } from "../common/Touchable.js";
 
+const PICKER_PLACEHOLDER = "Choose";
+
 /** Wraps a control with a `label` above it and an `error` below it. */
 export const Field = ({ label, error, style, children }) => {
   useAnnouncement(error);
@@ -71,7 +73,7 @@ export const TextField = ({
 export const PickerField = ({ label, value, error, onPress }) => (
   <Field label={label} error={error}>
     <Touchable
-      label={value ? `${label}: ${value}` : label}
+      label={`${label}: ${value ?? PICKER_PLACEHOLDER}`}
       onPress={onPress}
       style={[styles.box, styles.picker, error && styles.invalid]}
     >
@@ -80,7 +82,7 @@ export const PickerField = ({ label, value, error, onPress }) => (
         color={value ? colors.text : colors.textMuted}
         style={layout.fill}
       >
-        {value ?? "Choose"}
+        {value ?? PICKER_PLACEHOLDER}
       </Text>
       <Icon name="chevron-down" color={colors.textMuted} />
     </Touchable>

@@ -33,8 +33,7 @@ export const LotCardSkeleton = () => (
 
 const LotSummary = ({ lot, canOpen }) => {
   const openLot = useOpenLot();
-  const title = lotTitle(lot);
-  const price = formatMoney(lot.currentPrice, lot.currency);
+
   const distance = useDistanceLabel(lot);
   const details = joinWithDots(
     formatMeterReading(lot),
@@ -44,23 +43,22 @@ const LotSummary = ({ lot, canOpen }) => {
   const handlePress = () => {
     if (canOpen()) openLot(lot);
   };
+  // With no `label`, a screen reader reads all of the card's text, including the countdown.
   return (
-    <Touchable
-      label={`Lot ${lot.lotNumber}, ${title}, ${price}, ${details}`}
-      onPress={handlePress}
-      style={styles.summary}
-    >
+    <Touchable onPress={handlePress} style={styles.summary}>
       <Thumbnail lot={lot} width={size.photo} />
       <View style={styles.details}>
         <Text variant="eyebrow" style={styles.lotNumber}>
           Lot {lot.lotNumber}
         </Text>
         <Text variant="heading" numberOfLines={2}>
-          {title}
+          {lotTitle(lot)}
         </Text>
         <Text variant="caption">{details}</Text>
         <View style={layout.spaceBetween}>
-          <Text variant="price">{price}</Text>
+          <Text variant="price">
+            {formatMoney(lot.currentPrice, lot.currency)}
+          </Text>
           <CountdownTag lot={lot} />
         </View>
       </View>

@@ -22,7 +22,10 @@ export const Gallery = ({ lot }) => {
   const media = useMedia(lot);
   const [currentIndex, setCurrentIndex] = useState(0);
   const handleExpand = () =>
-    navigation.navigate("Gallery", { lotId: lot.id, index: currentIndex });
+    navigation.navigate("Gallery", {
+      lotId: lot.id,
+      mediaKey: media[currentIndex].key,
+    });
 
   const renderSlide = ({ item, index }) =>
     item.type === "video" ? (
@@ -76,13 +79,15 @@ export const Gallery = ({ lot }) => {
         onConfigurePanGesture={configurePanGesture}
         style={layout.fill}
       />
-      <IconButton
-        icon="expand-outline"
-        tone="neutral"
-        label="View full screen"
-        onPress={handleExpand}
-        style={styles.expand}
-      />
+      {media[currentIndex]?.type === "photo" && (
+        <IconButton
+          icon="expand-outline"
+          tone="neutral"
+          label="View full screen"
+          onPress={handleExpand}
+          style={styles.expand}
+        />
+      )}
       <View style={styles.counter}>
         <Tag
           tone="dark"

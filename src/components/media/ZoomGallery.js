@@ -8,32 +8,27 @@ import { useMedia } from "../../hooks/useLotDetails.js";
 import { IconButton } from "../common/IconButton.js";
 import { Text } from "../common/Text.js";
 import { Photo } from "./Photo.js";
-import { Video } from "./Video.js";
 
-/** A full-screen media pager with pinch and double-tap zoom. */
-export const ZoomGallery = ({ lot, initialIndex, onClose }) => {
+/** A full-screen photo pager with pinch and double-tap zoom. */
+export const ZoomGallery = ({ lot, initialKey, onClose }) => {
   const galleryRef = useRef(null);
-  const media = useMedia(lot);
+  const photos = useMedia(lot).filter(({ type }) => type === "photo");
+  const initialIndex = Math.max(
+    0,
+    photos.findIndex(({ key }) => key === initialKey),
+  );
   const [currentIndex, setCurrentIndex] = useState(initialIndex);
   const { width, height } = useWindowDimensions();
 
-  const renderSlide = ({ type, key }, index) =>
-    type === "video" ? (
-      <Video
-        lot={lot}
-        mediaKey={key}
-        isCurrent={index === currentIndex}
-        style={{ width, height: Math.min(width, height) * 0.75 }}
-      />
-    ) : (
-      <Photo
-        mediaKey={key}
-        industry={lot.industry}
-        label={`Photo ${index + 1}, full screen`}
-        contentFit="contain"
-        style={[styles.dark, { width, height: height * 0.75 }]}
-      />
-    );
+  const renderSlide = ({ key }, index) => (
+    <Photo
+      mediaKey={key}
+      industry={lot.industry}
+      label={`Photo ${index + 1}, full screen`}
+      contentFit="contain"
+      style={[styles.dark, { width, height: height * 0.75 }]}
+    />
+  );
   const handleStep = (offset) =>
     galleryRef.current.setIndex(currentIndex + offset);
 
@@ -42,13 +37,13 @@ export const ZoomGallery = ({ lot, initialIndex, onClose }) => {
       <StatusBar style="light" />
       <View style={styles.toolbar}>
         <Text variant="title" role="heading" color={colors.textInverse}>
-          {currentIndex + 1} of {media.length}
+          {currentIndex + 1} of {photos.length}
         </Text>
         <IconButton icon="close" tone="dark" label="Close" onPress={onClose} />
       </View>
       <Gallery
         ref={galleryRef}
-        data={media}
+        data={photos}
         initialIndex={initialIndex}
         renderItem={renderSlide}
         onIndexChange={setCurrentIndex}
@@ -58,7 +53,7 @@ export const ZoomGallery = ({ lot, initialIndex, onClose }) => {
           icon="chevron-back"
           label="Previous"
           tone="dark"
-          disabled={!media[currentIndex - 1]}
+          disabled={!photos[currentIndex - 1]}
           onPress={() => handleStep(-1)}
         />
         <Text
@@ -73,7 +68,7 @@ export const ZoomGallery = ({ lot, initialIndex, onClose }) => {
           icon="chevron-forward"
           label="Next"
           tone="dark"
-          disabled={!media[currentIndex + 1]}
+          disabled={!photos[currentIndex + 1]}
           onPress={() => handleStep(1)}
         />
       </View>

@@ -8,7 +8,6 @@ import { useSession } from "../../contexts/SessionContext.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { useCachedLot } from "../../hooks/useLot.js";
 import { joinWithCommas, joinWithDots } from "../../utils/format.js";
-import { CountBadge } from "../common/CountBadge.js";
 import { LinkRow } from "../common/LinkRow.js";
 import { Thumbnail } from "../media/Photo.js";
 
@@ -29,13 +28,7 @@ export const ThreadRow = ({ thread }) => {
       eyebrow={joinWithDots(subject, formatTimestamp(thread.lastMessageAt))}
       title={name}
       note={lastSide === side ? `You: ${lastMessage}` : lastMessage}
-      label={joinWithCommas(
-        name,
-        subject,
-        unreadCount > 0 && `${unreadCount} unread`,
-        lastMessage,
-      )}
-      trailing={unreadCount > 0 && <CountBadge count={unreadCount} />}
+      badge={unreadCount > 0 && `${unreadCount} new`}
       onPress={() => navigation.navigate("Thread", { lotId, bidderId })}
     />
   );

@@ -37,7 +37,7 @@ export const FilterSheet = ({ search, onDone }) => {
 
   return (
     <Sheet
-      tall
+      isFullHeight
       title="Filters"
       onClose={handleDone}
       footer={

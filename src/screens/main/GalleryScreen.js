@@ -8,7 +8,7 @@ export const GalleryScreen = ({ route, navigation }) => {
   return query.data ? (
     <ZoomGallery
       lot={query.data}
-      initialIndex={Number(route.params.index ?? 0)}
+      initialKey={route.params.mediaKey}
       onClose={() => navigation.goBack()}
     />
   ) : (
