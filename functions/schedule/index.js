@@ -20,7 +20,7 @@ const moveAuctions = ({ db, clock }, snapshots, { settled }) =>
  * Does all that is due. A run takes no lease and finds its work in the documents themselves,
  * so it can repeat, resume or overlap another, and when it returns the work is done.
  */
-const advanceAuctions = async (context) => {
+export const advanceAuctions = async (context) => {
   const now = context.clock.now();
   const { docs: auctions } = await unclosedAuctions(context.db).get();
   const endOf = (auction) => readDocument(auction).endAt;

@@ -7,14 +7,16 @@ import {
   PROXY_MS,
 } from "../auction/windows.js";
 
-/** All that the schedule reads of a lot. */
+/** The lot fields that every job reads. */
 const LOT_FIELDS = [
-  ...["state", "endAt", "updatedAt", "auctionId", "dealerId", "currency"],
+  ...["state", "endAt", "auctionId", "dealerId", "currency"],
   ...["currentPrice", "highBidderId", "bidCount", "reserveStatus"],
-  ...["lotNumber", "year", "manufacturer", "model", "category", "bidsVoidedAt"],
+  ...["lotNumber", "year", "manufacturer", "model", "category"],
 ];
 
-const lots = (db) => db.collection("lots").select(...LOT_FIELDS);
+/** A query must select its `orderBy` fields, or the SDK cannot resume its stream. */
+const selectLots = (db, ...extraFields) =>
+  db.collection("lots").select(...LOT_FIELDS, ...extraFields);
 
 export const unclosedAuctions = (db) =>
   db
@@ -28,7 +30,7 @@ export const lotsOutOfStep = (db, { now }) => {
       Filter.where("state", "==", state),
       Filter.where("endAt", comparison, Timestamp.fromMillis(now + fromNow)),
     );
-  return lots(db)
+  return selectLots(db)
     .where(
       Filter.or(
         ending("upcoming", "<=", PROXY_MS),
@@ -42,14 +44,14 @@ export const lotsOutOfStep = (db, { now }) => {
 };
 
 export const openLotsChanged = (db, { since }) =>
-  lots(db)
+  selectLots(db, "updatedAt")
     .where("industry", "in", INDUSTRIES)
     .where("state", "in", OPEN_STATES)
     .where("updatedAt", ">", Timestamp.fromMillis(since))
     .orderBy("updatedAt");
 
 export const withdrawnLots = (db, { endingFrom }) =>
-  lots(db)
+  selectLots(db, "bidsVoidedAt")
     .where("state", "==", "withdrawn")
     .where("endAt", ">=", Timestamp.fromMillis(endingFrom))
     .orderBy("endAt");

@@ -1,26 +1,29 @@
-import { chunk } from "es-toolkit";
 import { GrpcStatus } from "firebase-admin/firestore";
 import pMap from "p-map";
 import { readDocument } from "../platform/documents.js";
 
-const PAGE_SIZE = 5000;
 export const DOCUMENTS_PER_COMMIT = 150;
 export const COMMITS_AT_ONCE = 4;
 
-async function* partsOf(query) {
-  for (let next = query; next;) {
-    const { docs } = await next.limit(PAGE_SIZE).get();
-    yield* chunk(docs, DOCUMENTS_PER_COMMIT);
-    next = docs.length === PAGE_SIZE && query.startAfter(docs.at(-1));
+/** Streams `query` in chunks. Backpressure bounds the memory, and the SDK resumes a dropped stream. */
+async function* streamChunks(query) {
+  let snapshots = [];
+  for await (const snapshot of query.stream()) {
+    snapshots.push(snapshot);
+    if (snapshots.length === DOCUMENTS_PER_COMMIT) {
+      yield snapshots;
+      snapshots = [];
+    }
   }
+  if (snapshots.length > 0) yield snapshots;
 }
 
 /**
  * Calls `processChunk` with the snapshots of `query`, one commit's worth at a time, and returns
- * its results. Holds one page in memory. A failed chunk does not stop the others.
+ * its results. A failed chunk does not stop the others.
  */
 export const mapQueryChunks = (query, processChunk) =>
-  pMap(partsOf(query), processChunk, {
+  pMap(streamChunks(query), processChunk, {
     concurrency: COMMITS_AT_ONCE,
     stopOnError: false,
   }).catch((error) => {
