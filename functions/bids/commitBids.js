@@ -12,7 +12,7 @@ import { readBidState } from "./readBidState.js";
 const MAX_ATTEMPTS = 3;
 
 /** Decides `bids` and stages their writes in `transaction`. Returns each bid's ledger entry. */
-const stageBids = async ({ db, clock }, transaction, lotId, bids) => {
+export const stageBids = async ({ db, clock }, transaction, lotId, bids) => {
   const uniqueBids = uniqBy(bids, ledgerPath);
   const { storedEntries, ...state } = await readBidState(
     db,
