@@ -90,7 +90,7 @@ export const command = new Command("audit")
     const failed = audits.filter(({ problems }) => problems.length > 0);
     for (const { lotNumber, problems } of failed) {
       for (const problem of problems)
-        console.log(`Lot ${lotNumber}: ${problem}.`);
+        console.error(`Lot ${lotNumber}: ${problem}.`);
     }
     const lots = countOf(audits.length, "lot");
     if (failed.length > 0) {
