@@ -7,6 +7,7 @@ const UNTRANSPILED_PACKAGES = [
   "@react-navigation",
   "standard-navigation",
   "@gorhom",
+  "@iconify-icons",
   "@notifee",
   "@shopify",
   "geolib",

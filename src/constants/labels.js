@@ -2,7 +2,7 @@
 
 export const INDUSTRY_DISPLAY = {
   construction: { label: "Construction", icon: "excavator", tone: "amber" },
-  farming: { label: "Farming", icon: "tractor-variant", tone: "green" },
+  farming: { label: "Farming", icon: "tractor", tone: "green" },
   trucking: { label: "Trucking", icon: "truck", tone: "blue" },
 };
 

@@ -1,4 +1,4 @@
-/** The bidding terms as `[heading, text]` pairs. Update `TERMS_VERSION` whenever they change. */
+/** The bidding terms as `[heading, text]` pairs. Append to `TERMS_VERSIONS` in forms.js whenever they change. */
 export const TERMS = [
   [
     "A bid is binding",

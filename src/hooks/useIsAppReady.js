@@ -1,6 +1,7 @@
 import { Barlow_500Medium } from "@expo-google-fonts/barlow/500Medium";
 import { Barlow_700Bold } from "@expo-google-fonts/barlow/700Bold";
 import { Barlow_800ExtraBold } from "@expo-google-fonts/barlow/800ExtraBold";
+import Ionicons from "@expo/vector-icons/Ionicons";
 import { useIsRestoring } from "@tanstack/react-query";
 import { useFonts } from "expo-font";
 
@@ -8,6 +9,7 @@ import { useFonts } from "expo-font";
 export const useIsAppReady = () => {
   const isRestoring = useIsRestoring();
   const [areFontsLoaded, fontError] = useFonts({
+    ...Ionicons.font,
     Barlow_500Medium,
     Barlow_700Bold,
     Barlow_800ExtraBold,

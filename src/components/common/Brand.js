@@ -1,12 +1,12 @@
 import { StyleSheet, View } from "react-native";
 import { colors, layout, size, space } from "../../constants/theme.js";
-import { MaterialIcon } from "./Icon.js";
+import { EquipmentIcon } from "./EquipmentIcon.js";
 import { Text } from "./Text.js";
 
 /** The logo and app name, for use on a `greenDeep` background. */
 export const Brand = () => (
   <View style={styles.brand}>
-    <MaterialIcon name="gavel" size={size.iconLarge} color={colors.amber} />
+    <EquipmentIcon name="gavel" size={size.iconLarge} color={colors.amber} />
     <Text variant="headline" role="heading" color={colors.textInverse}>
       Hammerday
     </Text>

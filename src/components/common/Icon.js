@@ -1,5 +1,4 @@
 import Ionicons from "@expo/vector-icons/Ionicons";
-import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
 import { StyleSheet, View } from "react-native";
 import {
   colors,
@@ -11,11 +10,6 @@ import {
 
 export const Icon = ({ size = sizes.icon, color = colors.text, ...props }) => (
   <Ionicons aria-hidden size={size} color={color} {...props} />
-);
-
-/** For the equipment and gavel icons, which Ionicons lacks. */
-export const MaterialIcon = (props) => (
-  <MaterialCommunityIcons aria-hidden {...props} />
 );
 
 export const IconCircle = ({

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { INDUSTRY_DISPLAY } from "../../constants/labels.js";
 import { layout, radius, size, tones } from "../../constants/theme.js";
 import { formatCount } from "../../utils/format.js";
-import { MaterialIcon } from "../common/Icon.js";
+import { EquipmentIcon } from "../common/EquipmentIcon.js";
 import { LinkRow } from "../common/LinkRow.js";
 
 export const IndustryTile = ({ industry, facet }) => {
@@ -19,7 +19,7 @@ export const IndustryTile = ({ industry, facet }) => {
         <View
           style={[styles.iconTile, { backgroundColor: tones[tone].background }]}
         >
-          <MaterialIcon
+          <EquipmentIcon
             name={icon}
             size={size.iconExtraLarge}
             color={tones[tone].foreground}

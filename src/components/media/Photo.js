@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { INDUSTRY_DISPLAY } from "../../constants/labels.js";
 import { colors, layout, radius, size } from "../../constants/theme.js";
 import { useFirstPhotoKey, useMediaUrl } from "../../hooks/useLotDetails.js";
-import { MaterialIcon } from "../common/Icon.js";
+import { EquipmentIcon } from "../common/EquipmentIcon.js";
 
 /** An image layered over a placeholder, which stays visible while the file is loading or missing. */
 export const Photo = ({
@@ -17,7 +17,7 @@ export const Photo = ({
   const uri = useMediaUrl(mediaKey);
   return (
     <View style={[styles.frame, style]}>
-      <MaterialIcon
+      <EquipmentIcon
         testID="photo-placeholder"
         name={INDUSTRY_DISPLAY[industry].icon}
         size={iconSize}

@@ -7,7 +7,7 @@ import {
 import { useSession } from "../../contexts/SessionContext.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { useCachedLot } from "../../hooks/useLot.js";
-import { joinWithCommas, joinWithDots } from "../../utils/format.js";
+import { joinWithDots } from "../../utils/format.js";
 import { LinkRow } from "../common/LinkRow.js";
 import { Thumbnail } from "../media/Photo.js";
 
