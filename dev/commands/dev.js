@@ -3,16 +3,17 @@ import { setTimeout as sleep } from "node:timers/promises";
 import { Command, Option } from "commander";
 import { connect } from "../../functions/platform/context.js";
 import { callFunction } from "../emulators/call.js";
-import { EXPO_CLI, EXPO_ENV, HOST, ports } from "../emulators/environment.js";
+import { HOST, ports } from "../emulators/environment.js";
 import {
   requireEmulators,
   requireFreePort,
 } from "../emulators/prerequisites.js";
-import { runCommand, startProcess } from "../emulators/processes.js";
+import { runCommand } from "../emulators/processes.js";
 import {
   getSavedDataDirectory,
   startEmulators,
 } from "../emulators/startEmulators.js";
+import { prebuildWebBundle, startMetro } from "../emulators/startMetro.js";
 import { loadSamples } from "../samples/loadSamples.js";
 import { LOGINS, PASSWORD } from "../samples/people.js";
 import { restoreClock } from "../server/clock.js";
@@ -65,30 +66,6 @@ const warmCallables = (functions) =>
       .map((name) => callFunction(name)),
   );
 
-const startApp = async (onExit) => {
-  const metro = startProcess(
-    process.execPath,
-    [
-      EXPO_CLI,
-      "start",
-      "dev",
-      `--port=${ports().app}`,
-      options.lan ? "--lan" : "--localhost",
-    ],
-    {
-      readyText: "Waiting on",
-      env: {
-        ...EXPO_ENV,
-        EXPO_PUBLIC_PORT_OFFSET: process.env.HAMMERDAY_PORT_OFFSET ?? "0",
-      },
-      onLine: showErrors,
-    },
-  );
-  onExit(() => metro.stop());
-  await metro.ready;
-  return metro;
-};
-
 const announce = () => {
   const address = options.app
     ? `localhost:${ports().app}`
@@ -109,6 +86,7 @@ const serve = async (signal) => {
   await Promise.all([
     warmCallables(functions),
     options.empty || loadSamples(signal),
+    options.app && prebuildWebBundle(signal),
   ]);
   await tick();
   signal.throwIfAborted();
@@ -132,7 +110,9 @@ runCommand(async (onExit) => {
       host: options.lan ? "0.0.0.0" : HOST,
       onLine: showErrors,
     }),
-    ...(options.app ? [startApp(onExit)] : []),
+    ...(options.app
+      ? [startMetro(onExit, { isLan: options.lan, onLine: showErrors })]
+      : []),
   ]);
 
   await Promise.race([
