@@ -31,14 +31,14 @@ const readLots = async (query, onLot) => {
 };
 
 /**
- * Gives `catchUp`, which hands `onLot` every open lot at first and later each lot that changed.
- * It reads at most once a second, and callers share a read that is under way.
+ * Returns `catchUp`, which calls `onLot` with every open lot at first and later with each changed
+ * lot. Concurrent callers share one read, and reads are at least `CATCH_UP_MS` apart.
  */
 export const followLots = (db, onLot) => {
-  let readAt, sweeps, running;
+  let readAt, sweeps, pendingRefresh;
   let freshUntil = 0;
 
-  const load = async () => {
+  const loadOpenLots = async () => {
     readAt = await readLots(openLots(db), onLot);
     sweeps = SWEEPS.map((sweep) => ({ ...sweep, since: readAt - sweep.lag }));
   };
@@ -55,14 +55,16 @@ export const followLots = (db, onLot) => {
     }
   };
 
-  const run = async () => {
-    const startedAt = performance.now();
-    await (sweeps ? readChanges() : load());
-    freshUntil = startedAt + CATCH_UP_MS;
+  const refreshLots = async () => {
+    await (sweeps ? readChanges() : loadOpenLots());
+    // Measured from the end: otherwise, reads slower than the interval would block every request.
+    freshUntil = performance.now() + CATCH_UP_MS;
   };
 
   return async () => {
     if (performance.now() < freshUntil) return;
-    await (running ??= run().finally(() => (running = null)));
+    await (pendingRefresh ??= refreshLots().finally(
+      () => (pendingRefresh = null),
+    ));
   };
 };

@@ -11,6 +11,12 @@ import { rangeTests } from "./ranges.js";
 import { createTextIndex } from "./text/textIndex.js";
 
 /**
+ * Returns a compact copy of `lot`. The Firestore SDK adds fields one at a time, so V8 stores the
+ * object as a hash table. `JSON.parse` gives lots a shared layout and interns their short strings.
+ */
+const compactLot = (lot) => JSON.parse(JSON.stringify(lot));
+
+/**
  * The open lots, in memory. Each new or edited listing takes the next slot, and empties it when
  * it goes. Once a third of the slots are empty, as after a close, the index is built afresh.
  */
@@ -34,8 +40,9 @@ export const createLotIndex = () => {
     for (const { lot, listing } of entries) add(lot, listing);
   };
 
-  /** Takes in a lot as it now stands. A new price or open state costs no indexing. */
-  const put = (lot) => {
+  /** Inserts, updates or removes `storedLot`. A new price or open state needs no reindexing. */
+  const put = (storedLot) => {
+    const lot = compactLot(storedLot);
     const entry = byId.get(lot.id);
     const listing = isFinal(lot) ? null : listingOf(lot);
     if (entry && isEqual(entry.listing, listing)) {

@@ -50,6 +50,18 @@ test("a bulk change is read whole, and not again every second", async () => {
   for (const id of ids) assert.ok([1, 2, 3].includes(versionsOf(id).length));
 });
 
+test("a request right after a slow read does not start another", async (t) => {
+  const { get } = Query.prototype;
+  const slowGet = t.mock.method(Query.prototype, "get", async function () {
+    await sleep(CATCH_UP_MS);
+    return get.call(this);
+  });
+  const { catchUp } = follow();
+  await catchUp();
+  await catchUp();
+  assert.equal(slowGet.mock.callCount(), 1);
+});
+
 test("a failed read is reported, and the next request makes it good", async (t) => {
   const auction = await openAuction();
   const { catchUp, versionsOf } = follow();
