@@ -6,9 +6,9 @@ import { endsInDigit, hasDigit, isNumber } from "./words.js";
 // The fewest characters at which a term is read in each way.
 const MIN_COMPOUND_START = 5;
 const MIN_CODE_START = 3;
-const MIN_ONE_SLIP = 4;
+const MIN_ONE_EDIT = 4;
 const MIN_LOOK_ALIKE = 5;
-const MIN_TWO_SLIPS = 7;
+const MIN_TWO_EDITS = 7;
 const MIN_UNMISTAKABLE = 9;
 
 const swapsOf = (term) =>
@@ -25,15 +25,16 @@ export const createDictionary = () => {
   const words = new SearchableMap();
   const compounds = new SearchableMap();
   const remarks = new SearchableMap();
-  const codes = new SearchableMap();
-  const trees = Object.entries({ words, compounds, remarks, codes });
+  // Every lot has its own codes, and a radix tree would allocate a node for each.
+  const codes = new Map();
+  const termMaps = Object.entries({ words, compounds, remarks, codes });
 
   const add = (slot, terms) => {
-    for (const [kind, tree] of trees) {
+    for (const [kind, termMap] of termMaps) {
       for (const term of terms[kind]) {
-        const slots = tree.get(term);
+        const slots = termMap.get(term);
         if (slots) slots.push(slot);
-        else tree.set(term, [slot]);
+        else termMap.set(term, [slot]);
       }
     }
   };
@@ -50,6 +51,11 @@ export const createDictionary = () => {
   const startingWith = (term, ...trees) =>
     trees.flatMap((tree) => [...tree.atPrefix(term).values()]);
 
+  const findCodesByPrefix = (prefix) =>
+    [...codes.keys()]
+      .filter((code) => code.startsWith(prefix))
+      .map((code) => codes.get(code));
+
   /** Longer terms that start with this one. A number is never made longer. */
   const completing = (term) => {
     if (endsInDigit(term) || isWholeWord(term)) return [];
@@ -59,9 +65,9 @@ export const createDictionary = () => {
   };
 
   /** Short words lie a letter apart, as boat and bolt do, so only a swap reaches one. */
-  const spellingsNear = (term, slips, tree) =>
+  const spellingsNear = (term, editDistance, tree) =>
     [
-      ...[...tree.fuzzyGet(term, slips).keys()].filter(
+      ...[...tree.fuzzyGet(term, editDistance).keys()].filter(
         (other) => other.length >= MIN_LOOK_ALIKE,
       ),
       ...swapsOf(term).filter((swapped) => tree.has(swapped)),
@@ -73,22 +79,26 @@ export const createDictionary = () => {
       ? []
       : spellingsNear(term, 1, words).flatMap(meaning);
 
-  /** The best guess at a term that no lot has: the start of a code, or the commonest near word. */
-  const guessing = (term, isOpen) => {
+  /** For a `term` that no open lot has, matches a code prefix or the most frequent similar word. */
+  const findClosestMatch = (term, isOpen) => {
     if (hasDigit(term)) {
       const isCode = !isNumber(term) && term.length >= MIN_CODE_START;
-      return isCode ? startingWith(term, codes) : [];
+      return isCode ? findCodesByPrefix(term) : [];
     }
     const openCount = (other) =>
       (words.get(other) ?? compounds.get(other)).filter(isOpen).length;
-    const allowed = [MIN_ONE_SLIP, MIN_TWO_SLIPS].filter(
+    const maxEditDistance = [MIN_ONE_EDIT, MIN_TWO_EDITS].filter(
       (length) => term.length >= length,
     ).length;
-    for (let slips = 1; slips <= allowed; slips++) {
+    for (
+      let editDistance = 1;
+      editDistance <= maxEditDistance;
+      editDistance++
+    ) {
       const guesses = [term, ...pluralsOf(term)]
         .flatMap((form) => [
-          ...spellingsNear(form, slips, words),
-          ...spellingsNear(form, slips, compounds),
+          ...spellingsNear(form, editDistance, words),
+          ...spellingsNear(form, editDistance, compounds),
         ])
         .filter(openCount);
       if (guesses.length > 0) return meaning(maxBy(guesses, openCount));
@@ -96,5 +106,5 @@ export const createDictionary = () => {
     return [];
   };
 
-  return { add, meaning, completing, misspelling, guessing };
+  return { add, meaning, completing, misspelling, findClosestMatch };
 };

@@ -16,7 +16,7 @@ const without = (words, isSpare) => {
 /** Finds slots by what people type. */
 export const createTextIndex = () => {
   const dictionary = createDictionary();
-  const { meaning, completing, misspelling, guessing } = dictionary;
+  const { meaning, completing, misspelling, findClosestMatch } = dictionary;
   let slotCount = 0;
 
   const add = (slot, listing) => {
@@ -52,7 +52,11 @@ export const createTextIndex = () => {
     terms.forEach((term, at) => {
       const isLast = at === terms.length - 1;
       const lists = [...lookUp(term, isLast), ...misspelling(term)];
-      advance(at, at + 1, anyOpen(lists) ? lists : guessing(term, isOpen));
+      advance(
+        at,
+        at + 1,
+        anyOpen(lists) ? lists : findClosestMatch(term, isOpen),
+      );
       if (at > 0)
         advance(at - 1, at + 1, lookUp(termOf([terms[at - 1], term])));
     });
