@@ -29,7 +29,7 @@ export const firestoreModule = {
   doc: (db, ...segments) => ({ documentPath: segments.join("/") }),
   collection: (db, collectionPath) => ({ collectionPath }),
   query: (source) => source,
-  documentId: jest.fn(),
+
   where: jest.fn(),
   orderBy: jest.fn(),
   limit: jest.fn(),

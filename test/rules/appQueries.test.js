@@ -9,7 +9,6 @@ import {
 } from "../support/rulesEnvironment.js";
 
 const PARAMETERS = {
-  ids: ["lot-1"],
   lotId: "lot-1",
   auctionId: "2027-03-10",
   threadId: "lot-1_bidder",

@@ -1,7 +1,6 @@
 import {
   Timestamp,
   collection,
-  documentId,
   limit,
   or,
   orderBy,
@@ -13,9 +12,6 @@ const buildQuery = (db, path, ...constraints) =>
   query(collection(db, path), ...constraints.filter(Boolean));
 const toTimestamp = (time) => Timestamp.fromMillis(time);
 const whereOwnerIs = (userId) => where("userId", "==", userId);
-
-export const buildLotsByIdQuery = (db, { ids }) =>
-  buildQuery(db, "lots", where(documentId(), "in", ids));
 
 export const buildMediaQuery = (db, { lotId }) =>
   buildQuery(db, "media", where("lotId", "==", lotId), orderBy("order"));

@@ -1,18 +1,18 @@
 import { chunk } from "es-toolkit/array";
 import { doc } from "firebase/firestore";
 import { OPENED_LOTS_KEY, getLotKey } from "../cache/queryKeys.js";
-import { fetchDocuments } from "../firebase/documents.js";
-import { buildLotsByIdQuery } from "../firebase/queries.js";
+import { fetchDocument } from "../firebase/documents.js";
 
 const MAX_OPENED_LOTS = 100;
 
-/** Firestore's limit on the values of an `in` filter. */
-const MAX_IDS_PER_QUERY = 30;
+const MAX_CONCURRENT_READS = 20;
+
+// `lotId` can come from a deep link, where a slash would address a different path.
+const getLotRef = (db, lotId) => doc(db, "lots", lotId.replaceAll("/", "-"));
 
 export const getLotSubscription = (lotId) => ({
   queryKey: getLotKey(lotId),
-  // `lotId` can come from a deep link, where a slash would address a different path.
-  getSource: (db) => doc(db, "lots", lotId.replaceAll("/", "-")),
+  getSource: (db) => getLotRef(db, lotId),
 });
 
 /** Returns the copy with the later `updatedAt`, or `cachedLot` on a tie. Either may be undefined. */
@@ -37,15 +37,12 @@ export const recordOpenedLot = ({ queryClient }, lotId) => {
 };
 
 /** Fetches `lotIds` into the cache. Never rejects: a lot that fails keeps its cached copy. */
-export const refreshLots = (services, lotIds) =>
-  Promise.allSettled(
-    chunk(lotIds, MAX_IDS_PER_QUERY).map(async (ids) => {
-      const lots = await fetchDocuments(
-        buildLotsByIdQuery(services.db, { ids }),
-      );
-      for (const lot of lots) cacheLot(services, lot);
-    }),
-  );
+export const refreshLots = async (services, lotIds) => {
+  const refreshLot = async (lotId) =>
+    cacheLot(services, await fetchDocument(getLotRef(services.db, lotId)));
+  for (const batch of chunk(lotIds, MAX_CONCURRENT_READS))
+    await Promise.allSettled(batch.map(refreshLot));
+};
 
 /** Fetches those of `lotIds` that are not cached, so that the whole list is available offline. */
 export const prefetchLots = (services, lotIds) =>
