@@ -13,16 +13,25 @@ const RETRYABLE_REASONS = [
   "busy",
 ];
 
+const getRefusalText = (reason, message) => {
+  if (reason === "cancelled")
+    return { title: NOT_PLACED_MESSAGE, text: `${message}.` };
+  if (reason === "below-reserve")
+    return {
+      title: message,
+      text: "The price is unchanged, and your max still stands.",
+    };
+  return { title: message, text: `${NOT_PLACED_MESSAGE}.` };
+};
+
 const describeRefusal = (
   lot,
   { reason, message, nextAmount: serverNextAmount = 0 },
 ) => {
-  const isCancelled = reason === "cancelled";
   const isLotStale = serverNextAmount > nextAmount(lot);
   return {
     status: "refused",
-    title: isCancelled ? NOT_PLACED_MESSAGE : message,
-    text: `${isCancelled ? message : NOT_PLACED_MESSAGE}.`,
+    ...getRefusalText(reason, message),
     currentPrice: isLotStale ? null : lot.currentPrice,
     nextAmount: isLotStale ? serverNextAmount : nextAmount(lot),
     canRetry: RETRYABLE_REASONS.includes(reason),

@@ -156,5 +156,6 @@ test("meeting the reserve leaves the price unchanged when the max is below it", 
   const app = await submitReserveBid(30_000);
 
   await app.waitForText("Your max doesn't cover the reserve");
+  await app.waitForText("The price is unchanged, and your max still stands.");
   await waitForPrice(app, "US$10,000");
 });

@@ -58,6 +58,7 @@ for (const { screenName, path, lotNumbers } of CACHED_LISTS) {
 
 test("an uncached screen says so when offline", async () => {
   const app = await openApp();
+  await app.getButton("Trucking, 0 lots").waitFor();
   await goOffline(app);
 
   await app.pressButton(/^Trucking/);
