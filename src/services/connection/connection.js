@@ -1,5 +1,6 @@
 import NetInfo from "@react-native-community/netinfo";
 import { focusManager, onlineManager } from "@tanstack/react-query";
+import { debounce } from "es-toolkit/function";
 import { withTimeout } from "es-toolkit/promise";
 import { httpsCallable } from "firebase/functions";
 import { AppState } from "react-native";
@@ -12,6 +13,9 @@ import {
 
 const ONLINE_POLL_INTERVAL_MS = 30_000;
 const OFFLINE_POLL_INTERVAL_MS = 3_000;
+
+/** NetInfo emits several events for one network change. */
+const NETWORK_EVENT_DEBOUNCE_MS = 20;
 
 /** The Functions SDK appends the HTTP status, such as " [400]", to the server's message. */
 const HTTP_STATUS_SUFFIX = / \[\d+\]$/;
@@ -111,8 +115,12 @@ export const createConnection = ({ functions, clock, onReconnect }) => {
     focusManager.setFocused(true);
     restoreClockSkew();
     NetInfo.configure({ reachabilityShouldRun: () => false });
+    const handleNetworkChange = debounce(
+      checkReachability,
+      NETWORK_EVENT_DEBOUNCE_MS,
+    );
     // NetInfo calls a new listener immediately, which runs the first check.
-    const unsubscribeNetInfo = NetInfo.addEventListener(checkReachability);
+    const unsubscribeNetInfo = NetInfo.addEventListener(handleNetworkChange);
     const unsubscribeOnline = onlineStore.subscribe(handleOnlineChange);
     const appStateSubscription = AppState.addEventListener(
       "change",
@@ -122,6 +130,7 @@ export const createConnection = ({ functions, clock, onReconnect }) => {
       isMonitoring = false;
       clearTimeout(pollTimer);
       unsubscribeNetInfo();
+      handleNetworkChange.cancel();
       unsubscribeOnline();
       appStateSubscription.remove();
     };
