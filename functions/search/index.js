@@ -18,7 +18,12 @@ export const createSearch = (context) => {
     functions: {
       searchLots: callable(
         context,
-        { input: searchSchema, memory: "1GiB", timeoutSeconds: 120 },
+        {
+          input: searchSchema,
+          memory: "1GiB",
+          timeoutSeconds: 120,
+          minInstances: 1,
+        },
         async ({ input }) => {
           await catchUp();
           return index.search(input, clock.now());

@@ -65,7 +65,7 @@ export const createDictionary = () => {
   };
 
   /** Short words lie a letter apart, as boat and bolt do, so only a swap reaches one. */
-  const spellingsNear = (term, editDistance, tree) =>
+  const findNearSpellings = (term, editDistance, tree) =>
     [
       ...[...tree.fuzzyGet(term, editDistance).keys()].filter(
         (other) => other.length >= MIN_LOOK_ALIKE,
@@ -77,7 +77,7 @@ export const createDictionary = () => {
   const misspelling = (term) =>
     hasDigit(term) || term.length < MIN_UNMISTAKABLE
       ? []
-      : spellingsNear(term, 1, words).flatMap(meaning);
+      : findNearSpellings(term, 1, words).flatMap(meaning);
 
   /** For a `term` that no open lot has, matches a code prefix or the most frequent similar word. */
   const findClosestMatch = (term, isOpen) => {
@@ -97,8 +97,8 @@ export const createDictionary = () => {
     ) {
       const guesses = [term, ...pluralsOf(term)]
         .flatMap((form) => [
-          ...spellingsNear(form, editDistance, words),
-          ...spellingsNear(form, editDistance, compounds),
+          ...findNearSpellings(form, editDistance, words),
+          ...findNearSpellings(form, editDistance, compounds),
         ])
         .filter(openCount);
       if (guesses.length > 0) return meaning(maxBy(guesses, openCount));

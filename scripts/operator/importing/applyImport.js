@@ -4,7 +4,7 @@ import {
   auctionRecord,
   newLotRecords,
 } from "../../../functions/catalogue/records.js";
-import { inBatches } from "../../../functions/platform/batches.js";
+import { commitInBatches } from "../../../functions/platform/batches.js";
 import { readDocument } from "../../../functions/platform/documents.js";
 import { listingOf } from "../catalogue/columns.js";
 import { compareLot } from "./compareLot.js";
@@ -78,7 +78,7 @@ export const applyImport = async (db, plan, onProgress = () => {}) => {
   const { id } = plan.auction ?? (await addAuction(db, plan.endAt));
 
   const writeAll = (write, entries) =>
-    inBatches(entries, async (part) => {
+    commitInBatches(entries, async (part) => {
       const auction = readDocument(await db.doc(`auctions/${id}`).get());
       if (hasEnded(auction)) throw new Error("The auction has just closed.");
       const result = await write(
