@@ -57,7 +57,7 @@ export const authModule = {
 
 export const functionsModule = {
   getFunctions: jest.fn(),
-  httpsCallable: (functions, name) => async () => ({
+  httpsCallable: jest.fn((functions, name) => async () => ({
     data: { ...RESPONSES[name], serverTime: Date.now() },
-  }),
+  })),
 };

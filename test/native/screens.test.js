@@ -1,4 +1,6 @@
 import { act, screen } from "@testing-library/react-native";
+import { httpsCallable } from "firebase/functions";
+import { RefreshControl } from "react-native";
 import * as lots from "../../functions/auction/lots.js";
 import { pressByLabel, renderApp, renderLotDetail } from "./renderApp.js";
 
@@ -46,6 +48,20 @@ test("the profile form renders the masked phone number", async () => {
   await pressByLabel("Edit profile");
 
   expect(await screen.findByDisplayValue("(308) 555-0142")).toBeOnTheScreen();
+});
+
+test("pulling to refresh Results re-syncs the clock and repeats the search", async () => {
+  await renderApp();
+  await pressByLabel("Farming, 1 lot");
+  await screen.findByText("Lot 4412");
+  httpsCallable.mockClear();
+
+  await act(() =>
+    screen.UNSAFE_getAllByType(RefreshControl).at(-1).props.onRefresh(),
+  );
+
+  const functionNames = httpsCallable.mock.calls.map(([, name]) => name);
+  expect(functionNames).toEqual(["getServerTime", "searchLots"]);
 });
 
 test("a countdown tick does not re-render the card around it", async () => {
