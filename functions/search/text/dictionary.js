@@ -1,5 +1,6 @@
 import { maxBy, range } from "es-toolkit";
 import SearchableMap from "minisearch/SearchableMap";
+import { SparseTypedFastBitSet } from "typedfastbitset";
 import { isWholeWord, meaningsOf, pluralsOf } from "./vocabulary.js";
 import { endsInDigit, hasDigit, isNumber } from "./words.js";
 
@@ -11,6 +12,9 @@ const MIN_LOOK_ALIKE = 5;
 const MIN_TWO_EDITS = 7;
 const MIN_UNMISTAKABLE = 9;
 
+/** A frequent term costs one bit for each slot, where an array costs eight bytes for each match. */
+const createSlotSet = () => new SparseTypedFastBitSet();
+
 const swapsOf = (term) =>
   range(1, term.length).map(
     (at) =>
@@ -18,8 +22,8 @@ const swapsOf = (term) =>
   );
 
 /**
- * The slots that have each term. Every look-up gives lists of slots. Results are never ranked, so
- * this uses MiniSearch's tree of terms without its scoring.
+ * An inverted index from terms to slots. Each lookup returns an array of slot iterables. Results
+ * are never ranked, so this uses MiniSearch's radix tree without its scoring.
  */
 export const createDictionary = () => {
   const words = new SearchableMap();
@@ -27,16 +31,15 @@ export const createDictionary = () => {
   const remarks = new SearchableMap();
   // Every lot has its own codes, and a radix tree would allocate a node for each.
   const codes = new Map();
-  const termMaps = Object.entries({ words, compounds, remarks, codes });
+  const termTrees = Object.entries({ words, compounds, remarks });
 
   const add = (slot, terms) => {
-    for (const [kind, termMap] of termMaps) {
-      for (const term of terms[kind]) {
-        const slots = termMap.get(term);
-        if (slots) slots.push(slot);
-        else termMap.set(term, [slot]);
-      }
+    for (const [kind, termTree] of termTrees) {
+      for (const term of terms[kind])
+        termTree.fetch(term, createSlotSet).add(slot);
     }
+    for (const code of terms.codes)
+      codes.set(code, (codes.get(code) ?? []).concat(slot));
   };
 
   /** The term itself, its singular or plural, or what it is a nickname for. */
@@ -85,8 +88,8 @@ export const createDictionary = () => {
       const isCode = !isNumber(term) && term.length >= MIN_CODE_START;
       return isCode ? findCodesByPrefix(term) : [];
     }
-    const openCount = (other) =>
-      (words.get(other) ?? compounds.get(other)).filter(isOpen).length;
+    const countOpenSlots = (other) =>
+      (words.get(other) ?? compounds.get(other)).array().filter(isOpen).length;
     const maxEditDistance = [MIN_ONE_EDIT, MIN_TWO_EDITS].filter(
       (length) => term.length >= length,
     ).length;
@@ -100,8 +103,8 @@ export const createDictionary = () => {
           ...findNearSpellings(form, editDistance, words),
           ...findNearSpellings(form, editDistance, compounds),
         ])
-        .filter(openCount);
-      if (guesses.length > 0) return meaning(maxBy(guesses, openCount));
+        .filter(countOpenSlots);
+      if (guesses.length > 0) return meaning(maxBy(guesses, countOpenSlots));
     }
     return [];
   };

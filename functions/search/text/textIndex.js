@@ -13,6 +13,11 @@ const without = (words, isSpare) => {
   return rest.length > 0 ? rest : words;
 };
 
+const hasMatchingSlot = (slots, predicate) => {
+  for (const slot of slots) if (predicate(slot)) return true;
+  return false;
+};
+
 /** Finds slots by what people type. */
 export const createTextIndex = () => {
   const dictionary = createDictionary();
@@ -26,7 +31,8 @@ export const createTextIndex = () => {
 
   /** By slot, 1 where the listing has every word, alone or run together with its neighbour. */
   const markAll = (words, isOpen) => {
-    const anyOpen = (lists) => lists.some((slots) => slots.some(isOpen));
+    const hasOpenSlot = (lists) =>
+      lists.some((slots) => hasMatchingSlot(slots, isOpen));
     const lookUp = (term, isLast) => [
       ...meaning(term),
       ...(isLast || term.length >= MIN_ABBREVIATION ? completing(term) : []),
@@ -36,7 +42,7 @@ export const createTextIndex = () => {
     const terms = words.flatMap((pieces) => {
       const [first, ...rest] = pieces;
       const isRunTogether =
-        rest.length > 0 && couldBeName(first) && anyOpen(meaning(first));
+        rest.length > 0 && couldBeName(first) && hasOpenSlot(meaning(first));
       return isRunTogether ? [first, termOf(rest)] : termOf(pieces);
     });
 
@@ -46,7 +52,7 @@ export const createTextIndex = () => {
       const before = passed[from];
       const after = (passed[to] ??= new Uint8Array(slotCount));
       for (const slots of new Set(lists))
-        for (const slot of slots) after[slot] |= before[slot];
+        slots.forEach((slot) => (after[slot] |= before[slot]));
     };
 
     terms.forEach((term, at) => {
@@ -55,7 +61,7 @@ export const createTextIndex = () => {
       advance(
         at,
         at + 1,
-        anyOpen(lists) ? lists : findClosestMatch(term, isOpen),
+        hasOpenSlot(lists) ? lists : findClosestMatch(term, isOpen),
       );
       if (at > 0)
         advance(at - 1, at + 1, lookUp(termOf([terms[at - 1], term])));
