@@ -9,6 +9,7 @@ import { startEmulators } from "../dev/emulators/startEmulators.js";
 import { exportWebBuild, serveWebBuild } from "./support/webBuild.js";
 
 const NODE_TEST_ARGS = ["--test", "--test-reporter=spec"];
+const SERIAL_TEST_ARGS = [...NODE_TEST_ARGS, "--test-concurrency=1"];
 const JEST_ARGS = ["node_modules/jest/bin/jest.js", "--runTestsByPath"];
 
 const command = new Command("npm test --")
@@ -54,31 +55,32 @@ runCommand(async (onExit) => {
     exitCodes.push(exitCode);
   };
 
+  /** Runs `files` serially, because they share the dev clock, on emulators that stop afterwards. */
+  const runOnEmulators = async (files) => {
+    if (files.length === 0) return;
+    const cleanups = [];
+    const stopEmulators = async () => {
+      while (cleanups.length > 0) await cleanups.pop()();
+    };
+    onExit(stopEmulators);
+    if (!options.attach)
+      await startEmulators((cleanup) => cleanups.push(cleanup));
+    await runTestFiles(SERIAL_TEST_ARGS, files);
+    await stopEmulators();
+  };
+
   await runTestFiles(NODE_TEST_ARGS, listTestFiles("unit"));
   await runTestFiles(JEST_ARGS, listTestFiles("native"));
-  await runTestFiles(
-    [...NODE_TEST_ARGS, "--test-concurrency=1"],
-    listTestFiles("release"),
-  );
+  await runTestFiles(SERIAL_TEST_ARGS, listTestFiles("release"));
+  await runOnEmulators(listTestFiles("rules", "server", "operator", "faults"));
 
-  const emulatorTestFiles = listTestFiles(
-    "rules",
-    "server",
-    "operator",
-    "faults",
-    "browser",
-  );
-  if (listTestFiles("browser").length > 0) {
+  // A closed browser's listeners stay in the Firestore emulator and slow its writes, so these get their own.
+  const browserTestFiles = listTestFiles("browser");
+  if (browserTestFiles.length > 0) {
     if (options.build) await exportWebBuild();
     await serveWebBuild(onExit);
+    await runOnEmulators(browserTestFiles);
   }
-  if (emulatorTestFiles.length > 0 && !options.attach)
-    await startEmulators(onExit);
-  // These files share the dev clock, so they run serially.
-  await runTestFiles(
-    [...NODE_TEST_ARGS, "--test-concurrency=1"],
-    emulatorTestFiles,
-  );
 
   if (exitCodes.length === 0)
     throw new Error(
