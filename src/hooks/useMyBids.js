@@ -9,7 +9,7 @@ import {
 } from "../services/bids/myBids.js";
 import { useOnChange } from "./useOnChange.js";
 import { usePaginatedQuery } from "./usePaginatedQuery.js";
-import { useServerTime } from "./useServerTime.js";
+import { useLotPhase, useServerTime } from "./useServerTime.js";
 import { useSubscription } from "./useSubscription.js";
 
 const isOutbid = ({ status }) => status === "outbid";
@@ -66,4 +66,11 @@ export const useOwnBid = (lotId) => {
 export const useIsHighBidder = (lot) => {
   const { userId } = useSession();
   return userId !== null && lot.highBidderId === userId;
+};
+
+/** Returns true if a one-tap bid is offered: `lot` is in its live window and the user does not lead it. */
+export const useCanBidNextAmount = (lot) => {
+  const phase = useLotPhase(lot);
+  const isHighBidder = useIsHighBidder(lot);
+  return phase === "live" && !isHighBidder;
 };

@@ -1,16 +1,13 @@
 import { nextAmount } from "../../../functions/auction/increments.js";
 import { formatMoney } from "../../../functions/auction/money.js";
-import { useIsHighBidder } from "../../hooks/useMyBids.js";
-import { useLotPhase } from "../../hooks/useServerTime.js";
+import { useCanBidNextAmount } from "../../hooks/useMyBids.js";
 import { AmountPanel } from "../common/AmountPanel.js";
 import { Button } from "../common/Button.js";
 import { MaxBidForm } from "./MaxBidForm.js";
 
 export const AmountStep = ({ lot, sheet }) => {
-  const phase = useLotPhase(lot);
-  const isHighBidder = useIsHighBidder(lot);
+  const canBidNextAmount = useCanBidNextAmount(lot);
   const amount = nextAmount(lot);
-  const canBidNextAmount = phase === "live" && !isHighBidder;
   return (
     <>
       <AmountPanel

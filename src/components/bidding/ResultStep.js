@@ -2,7 +2,7 @@ import { formatMoney } from "../../../functions/auction/money.js";
 import { takesBids } from "../../../functions/auction/windows.js";
 import { BID_STATUS_DISPLAY, RESERVE_DISPLAY } from "../../constants/labels.js";
 import { useAnnouncement } from "../../hooks/useAnnouncement.js";
-import { useIsHighBidder } from "../../hooks/useMyBids.js";
+import { useCanBidNextAmount } from "../../hooks/useMyBids.js";
 import { useLotPhase } from "../../hooks/useServerTime.js";
 import { describeBidResult } from "../../utils/bidResult.js";
 import { getPriceLabel } from "../../utils/format.js";
@@ -32,14 +32,14 @@ export const ResolvingStep = () => {
 
 export const ResultStep = ({ lot, sheet }) => {
   const phase = useLotPhase(lot);
-  const isHighBidder = useIsHighBidder(lot);
+  const canBidNextAmount = useCanBidNextAmount(lot);
   const result = describeBidResult(lot, sheet.submission);
   useAnnouncement(result.title);
 
   const { icon, tone } = BID_STATUS_DISPLAY[result.status] ?? REFUSED_DISPLAY;
   const formatAmount = (amount) => amount && formatMoney(amount, lot.currency);
   const canRetry = result.canRetry && takesBids(phase);
-  const canBidNextAmount = canRetry && phase === "live" && !isHighBidder;
+  const canRetryNextAmount = canRetry && canBidNextAmount;
 
   return (
     <>
@@ -65,7 +65,7 @@ export const ResultStep = ({ lot, sheet }) => {
           onAccept={() => sheet.setDraftBid({ type: "reserve" })}
         />
       )}
-      {canBidNextAmount && (
+      {canRetryNextAmount && (
         <Button
           title={`Bid ${formatAmount(result.nextAmount)}`}
           onPress={() =>
@@ -75,7 +75,7 @@ export const ResultStep = ({ lot, sheet }) => {
       )}
       {canRetry && (
         <Button
-          variant={canBidNextAmount ? "outline" : "solid"}
+          variant={canRetryNextAmount ? "outline" : "solid"}
           title="Set max bid"
           onPress={() => sheet.setDraftBid(null)}
         />

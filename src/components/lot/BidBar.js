@@ -4,7 +4,7 @@ import { formatMoney } from "../../../functions/auction/money.js";
 import { takesBids } from "../../../functions/auction/windows.js";
 import { layout } from "../../constants/theme.js";
 import { useOpenBidSheet } from "../../hooks/useBidSheet.js";
-import { useIsHighBidder } from "../../hooks/useMyBids.js";
+import { useCanBidNextAmount } from "../../hooks/useMyBids.js";
 import { useIsOnline } from "../../hooks/useConnection.js";
 import { useLotPhase } from "../../hooks/useServerTime.js";
 import { Button } from "../common/Button.js";
@@ -14,8 +14,7 @@ export const BidBar = ({ lot }) => {
   const openBidSheet = useOpenBidSheet();
   const phase = useLotPhase(lot);
   const isOnline = useIsOnline();
-  const isHighBidder = useIsHighBidder(lot);
-  const canBidNextAmount = phase === "live" && !isHighBidder;
+  const canBidNextAmount = useCanBidNextAmount(lot);
 
   return (
     <View style={layout.wrap}>
