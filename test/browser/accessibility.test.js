@@ -1,5 +1,4 @@
 import assert from "node:assert/strict";
-import { randomUUID } from "node:crypto";
 import { test } from "node:test";
 import axe from "axe-core";
 import { photoKey } from "../../dev/samples/mediaKeys.js";
@@ -7,7 +6,8 @@ import { addLot, openAuction, placeBid } from "../support/auctions.js";
 import { addWatch } from "../support/bidding.js";
 import { enterMaxBid } from "../support/browser/bidSheet.js";
 import { openApp } from "../support/browser/fixture.js";
-import { callFunction, waitUntil } from "../support/server.js";
+import { sendMessage } from "../support/messaging.js";
+import { waitUntil } from "../support/server.js";
 import { addBidder, addDealer, addDealerUser } from "../support/users.js";
 
 const SMALL_PHONE_VIEWPORT = { width: 320, height: 640 };
@@ -36,11 +36,7 @@ const lotId = await addLot(await openAuction(), longListing);
 await placeBid(user, lotId, 1_250_000);
 await placeBid(await addBidder(), lotId, 1_900_000);
 await addWatch(user, lotId);
-await callFunction(
-  "sendMessage",
-  { lotId, body: "Any leaks?", requestId: randomUUID() },
-  { user },
-);
+await sendMessage(user, { lotId, body: "Any leaks?" });
 
 const lotPath = `/lot/${lotId}`;
 

@@ -1,28 +1,21 @@
 import assert from "node:assert/strict";
-import { randomUUID } from "node:crypto";
 import { test } from "node:test";
 import { range } from "es-toolkit";
 import { addLot, openAuction } from "../support/auctions.js";
 import { openApp, openLotDetail } from "../support/browser/fixture.js";
-import { callFunction, waitUntil } from "../support/server.js";
-import { addBidder, addDealer, addDealerUser } from "../support/users.js";
+import { addConversationParties, sendMessage } from "../support/messaging.js";
+import { waitUntil } from "../support/server.js";
+import { addBidder, addDealer } from "../support/users.js";
 
 const auction = await openAuction();
 
 /** Creates a thread in which a new bidder has sent each of `bodies` to a new dealer. */
 const createThread = async (bodies) => {
-  const dealerId = await addDealer();
-  const lotId = await addLot(auction, { dealerId });
-  const bidder = await addBidder();
-  for (const body of bodies)
-    await callFunction(
-      "sendMessage",
-      { lotId, body, requestId: randomUUID() },
-      { user: bidder },
-    );
+  const { bidder, dealerUser, lotId } = await addConversationParties(auction);
+  for (const body of bodies) await sendMessage(bidder, { lotId, body });
   return {
     bidder,
-    dealer: await addDealerUser(dealerId),
+    dealer: dealerUser,
     path: `/messages/${lotId}/${bidder.id}`,
   };
 };

@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { threadIdOf } from "../../functions/auction/threads.js";
 import { addLot, openAuction } from "../support/auctions.js";
 import { enterMaxBid } from "../support/browser/bidSheet.js";
 import { openLotDetail } from "../support/browser/fixture.js";
@@ -9,6 +10,7 @@ import {
   dropResponses,
   restoreNetwork,
 } from "../support/browser/network.js";
+import { readMessages } from "../support/messaging.js";
 import { callFunction, db, readByPath, waitUntil } from "../support/server.js";
 import { addBidder, addDealer } from "../support/users.js";
 
@@ -48,7 +50,7 @@ const readBidCount = async (lotId) =>
   (await readByPath(`lots/${lotId}`)).bidCount;
 const readWatch = (lotId) => readByPath(`watches/${user.id}_${lotId}`);
 const readMessageCount = async (lotId) =>
-  (await db.collection(`threads/${lotId}_${user.id}/messages`).get()).size;
+  (await readMessages(threadIdOf(lotId, user.id))).length;
 
 for (const [faultName, injectFault] of Object.entries(LOST_REQUEST_FAULTS)) {
   test(`after ${faultName}, a bid is reported as not placed and can never count`, async () => {
