@@ -18,7 +18,7 @@ export const prebuildWebBundle = async (signal) => {
   });
 };
 
-/** Starts Metro for the dev entry, and resolves once the web bundle is built. */
+/** Starts Metro for the dev entry, and resolves once it accepts requests. */
 export const startMetro = async (onExit, { isLan, onLine }) => {
   const metro = startProcess(
     process.execPath,
